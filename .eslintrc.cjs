@@ -7,6 +7,8 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
+  // Hermes has it, though React Native's list of globals leaves it out.
+  globals: {TextEncoder: 'readonly'},
   ignorePatterns: ['android/', 'ios/', 'web/dist/', '/data/', '!.*.cjs'],
   reportUnusedDisableDirectives: true,
   rules: {

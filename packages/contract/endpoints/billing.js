@@ -1,0 +1,103 @@
+import {z} from 'zod';
+import {
+  countField,
+  cursorField,
+  e164Field,
+  idField,
+  timeField,
+} from '../fields.js';
+
+export const RATES = {
+  trialDays: 7,
+  trialMinutes: 30,
+  talkCentsPerMinute: 5,
+  recorderCentsPerDay: 10,
+  includedMinutes: 100,
+};
+
+/** What each product grants. Prices are the stores' to say. */
+export const CATALOGUE = {
+  'subscription.monthly': {
+    kind: 'subscription',
+    minutes: RATES.includedMinutes,
+  },
+  'pack.100': {kind: 'pack', minutes: 100},
+  'pack.1000': {kind: 'pack', minutes: 1000},
+  'credit.500': {kind: 'credit', cents: 500},
+  'credit.2000': {kind: 'credit', cents: 2000},
+};
+
+export const productIdField = z.enum(Object.keys(CATALOGUE));
+
+export const planSchema = z.object({
+  userId: idField,
+  kind: z.enum(['trial', 'prepaid', 'subscription', 'none']),
+  trialEndsAt: timeField.nullable(),
+  creditCents: countField,
+  // Also holds the trial's minutes.
+  includedMinutesLeft: countField,
+  packMinutes: countField,
+  periodEnd: timeField.nullable(),
+  storeProductId: z.string().nullable(),
+  affordableMinutes: countField,
+  // What a call would be refused with now.
+  refusal: z.enum(['add_credit', 'subscribe']).nullable(),
+});
+
+/** Amounts are never negative: `type` says which way they went. */
+export const usageEntrySchema = z.object({
+  id: idField,
+  userId: idField,
+  type: z.enum(['talk', 'recorderDay', 'purchase', 'forfeit']),
+  minutes: countField.nullable(),
+  amountCents: countField,
+  at: timeField,
+  callId: idField.nullable(),
+  productId: z.string().nullable(),
+  call: z
+    .object({
+      remoteE164: e164Field.nullable(),
+      direction: z.enum(['inbound', 'outbound']),
+      talkSec: countField,
+    })
+    .nullable(),
+});
+
+const forfeitSchema = z.object({cents: countField, minutes: countField});
+
+export const billingEndpoints = {
+  readPlan: {
+    route: 'GET /plan',
+    summary: 'Read the plan and its usage entries, newest first',
+    query: z.object({cursor: cursorField.optional()}),
+    response: z.object({
+      plan: planSchema,
+      usage: z.array(usageEntrySchema),
+      nextCursor: cursorField.nullable(),
+    }),
+  },
+  quotePurchase: {
+    route: 'POST /billing/quote',
+    summary: 'Tell what buying a product would forfeit',
+    body: z.object({productId: productIdField}),
+    response: z.object({forfeit: forfeitSchema.nullable()}),
+  },
+  confirmForfeit: {
+    route: 'POST /billing/confirm',
+    summary:
+      'Agree to lose at most this much when the product’s receipt arrives',
+    body: z.object({productId: productIdField, forfeit: forfeitSchema}),
+  },
+  submitReceipt: {
+    route: 'POST /billing/receipt',
+    summary: 'Grant a purchase from the store’s signed proof',
+    body: z.object({
+      productId: productIdField,
+      store: z.enum(['apple', 'google']).optional(),
+      // Apple's JWS, or Google's purchase JSON beside its `signature`.
+      proof: z.string().max(20000).optional(),
+      signature: z.string().max(2000).optional(),
+    }),
+    response: z.object({granted: z.boolean(), plan: planSchema}),
+  },
+};
