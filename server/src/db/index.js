@@ -1,0 +1,23 @@
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
+import {openEmbedded} from './embedded.js';
+import {migrate} from './migrate.js';
+import {openPostgres} from './postgres.js';
+
+/**
+ * Opens PostgreSQL at `url`, else the embedded engine in `folder`, else the
+ * embedded engine in memory, and brings its tables up to date.
+ */
+export async function openDatabase({url, folder, log}) {
+  const engine = url ? openPostgres({url, log}) : await openEmbedded({folder});
+  const db = new Kysely({
+    dialect: new PostgresDialect({pool: engine.pool}),
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+  try {
+    await migrate(db);
+  } catch (error) {
+    await engine.close();
+    throw error;
+  }
+  return {db, embedded: !url, ...engine};
+}

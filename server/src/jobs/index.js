@@ -1,0 +1,65 @@
+import PgBoss from 'pg-boss';
+
+const RETRYING = {retryLimit: 100000, retryDelay: 15};
+
+// pg-boss sends whole "begin; …; commit" scripts, which a failure leaves open.
+async function executeSql(pool, text, values) {
+  const client = await pool.connect();
+  try {
+    return await client.query(text, values ?? []);
+  } catch (error) {
+    await client.query('rollback');
+    throw error;
+  } finally {
+    client.release();
+  }
+}
+
+/** Work that must survive a restart, shared among all nodes and workers. */
+export async function startJobs({pool, log}) {
+  const boss = new PgBoss({
+    db: {executeSql: (text, values) => executeSql(pool, text, values)},
+  });
+  boss.on('error', error => log.warn({err: error}, 'The job queue failed'));
+  await boss.start();
+  const workerIds = new Map();
+
+  /** A failed job is retried until it succeeds, unless `options` says otherwise. */
+  const define = (name, options) =>
+    boss.createQueue(name, {...RETRYING, ...options});
+
+  async function work(name, handle) {
+    const id = await boss.work(name, async ([job]) => {
+      try {
+        await handle(job.data);
+      } catch (error) {
+        log.error({err: error, job: name}, 'A job failed');
+        throw error;
+      }
+    });
+    workerIds.set(name, [...(workerIds.get(name) ?? []), id]);
+  }
+
+  return {
+    define,
+    work,
+
+    async send(name, data, options = {}) {
+      await boss.send(name, data, options);
+      workerIds.get(name)?.forEach(id => boss.notifyWorker(id));
+    },
+
+    /** Runs `handle` on one node at each tick of `cron`. */
+    async repeat(name, cron, handle) {
+      await define(name, {
+        policy: 'short',
+        retryLimit: 0,
+        retentionMinutes: 60,
+      });
+      await work(name, handle);
+      await boss.schedule(name, cron);
+    },
+
+    close: () => boss.stop({timeout: 5000}),
+  };
+}
