@@ -15,6 +15,7 @@ create table calls (
   talk_sec integer not null default 0,
   billed_minutes integer not null default 0,
   announced boolean not null default false,
+  woke_user boolean not null default false,
   -- Set when the call went to the mailbox and not to the user.
   voicemail_reason text,
   end_reason text,
