@@ -22,6 +22,7 @@ async function answerTo(sdp) {
 class FakeBridge extends EventEmitter {
   played = [];
   digits = [];
+  hasApp = false;
   held = false;
   paused = false;
   closed = false;
@@ -47,8 +48,13 @@ class FakeBridge extends EventEmitter {
 
   async connectApp(offer) {
     const answer = await answerTo(offer);
-    setImmediate(() => this.closed || this.emit('appConnected'));
+    this.hasApp = !this.closed;
+    setImmediate(() => this.hasApp && this.emit('appConnected'));
     return answer;
+  }
+
+  disconnectApp() {
+    this.hasApp = false;
   }
 
   async startRecording(callId) {
@@ -93,6 +99,7 @@ class FakeBridge extends EventEmitter {
   async close() {
     this.#closing ??= this.#atThisMoment(spool => spool.close());
     this.closed = true;
+    this.disconnectApp();
     await this.#closing;
   }
 

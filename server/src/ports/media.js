@@ -21,6 +21,7 @@
  * @property {import('./trunk.js').Negotiator} negotiator
  * @property {(offer: string) => Promise<string>} connectApp
  *   Answers the app's offer, replacing any earlier connection. A bad offer rejects and changes nothing.
+ * @property {() => void} disconnectApp Drops the app's connection, if any, with no `appLost`.
  * @property {(callId: string) => Promise<void>} startRecording
  *   Starts the call's spool at second zero. Rejects when it cannot be written.
  * @property {(paused: boolean) => Promise<void>} setPaused A pause is spooled as silence and marked.

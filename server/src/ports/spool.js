@@ -6,8 +6,9 @@
  * @property {() => Promise<string[]>} list The ids of the calls that have a spool.
  * @property {(callId: string, options?: {signal?: AbortSignal}) => AsyncIterable<AudioBlock>} follow
  *   Reads from the start at the reader's pace, waits for more, and ends once the spool is sealed.
+ *   Throws when the call has no spool, when it is removed unsealed, or on the signal.
  * @property {(callId: string) => Promise<?SpoolSummary>} seal
- *   Marks the end, as after a crash. Safe to repeat. Null when the call has no spool.
+ *   Marks the end, also after a crash, and wakes its followers. Safe to repeat. Null when the call has no spool.
  * @property {(callId: string) => Promise<void>} remove
  */
 
