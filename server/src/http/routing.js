@@ -1,3 +1,4 @@
+import {channel} from 'node:diagnostics_channel';
 import {z} from 'zod';
 import {endpoints, idField, Refusal, REFUSAL_CODES} from '#contract';
 
@@ -5,6 +6,8 @@ const refusalSchema = z.looseObject({
   code: z.enum(REFUSAL_CODES),
   message: z.string(),
 });
+
+const responses = channel('saidso:response');
 
 function schemaOf(url, {summary, access, query, body, response, produces}) {
   const ids = [...url.matchAll(/:(\w+)/g)].map(([, name]) => [
@@ -53,6 +56,12 @@ export function registerEndpoints(app, {handlers, authenticate}) {
       url,
       schema: {operationId: name, ...schemaOf(url, endpoint)},
       onRequest: endpoint.access ? [] : [requireAccount],
+      onResponse: async (request, {statusCode, elapsedTime}) =>
+        responses.publish({
+          endpoint: name,
+          status: statusCode,
+          seconds: elapsedTime / 1000,
+        }),
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
         const body = await handlers[name](request, reply);
