@@ -12,5 +12,7 @@ export * from './errors.js';
 export * from './fields.js';
 export * from './fileNames.js';
 export * from './phoneNumbers.js';
+export * from './search.js';
 export * from './socket.js';
 export * from './text.js';
+export * from './transcripts.js';

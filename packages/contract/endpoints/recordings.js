@@ -11,6 +11,7 @@ import {
 
 export const SHORTEST_RECORDING_SEC = 3;
 export const PROCESSING_TIMEOUT_SEC = 600;
+export const MAX_NOTES_PER_RECORDING = 500;
 
 export const titleField = textField(120);
 export const noteField = textField(5000);
@@ -153,6 +154,12 @@ export const recordingEndpoints = {
     summary: 'Delete many recordings',
     body: z.object({recordingIds: selectionField}),
   },
+  findMissingRecordings: {
+    route: 'POST /recordings/missing',
+    summary: 'Tell which of these recordings the account no longer has',
+    body: z.object({recordingIds: selectionField}),
+    response: z.object({recordingIds: z.array(idField)}),
+  },
   readAudioLink: {
     route: 'GET /recordings/:id/audio',
     summary: 'Get a signed link to the MP3',
@@ -173,6 +180,8 @@ export const recordingEndpoints = {
     summary: 'Read the transcript',
     response: z.object({
       complete: z.boolean(),
+      // 'waiting' for a speech model; 'unavailable' once none came in time.
+      state: z.enum(['working', 'waiting', 'complete', 'unavailable']),
       segments: z.array(segmentSchema),
     }),
   },

@@ -2,6 +2,8 @@ import {z} from 'zod';
 import {countField, idField, textField} from '../fields.js';
 import {recordingSchema, selectionField} from './recordings.js';
 
+export const MAX_TAGS = 2000;
+
 export const tagNameField = textField(30).min(1, 'Enter a name.');
 
 /** Two names with the same key are one tag. */
@@ -46,7 +48,7 @@ export const tagEndpoints = {
   setRecordingTags: {
     route: 'PUT /recordings/:id/tags',
     summary: 'Replace a recording’s tags',
-    body: z.object({tagIds: z.array(idField).max(100)}),
+    body: z.object({tagIds: z.array(idField).max(MAX_TAGS)}),
     response: recordingSchema,
   },
   addRecordingTag: {
