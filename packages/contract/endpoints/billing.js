@@ -13,6 +13,8 @@ export const RATES = {
   talkCentsPerMinute: 5,
   recorderCentsPerDay: 10,
   includedMinutes: 100,
+  // How long a subscription waits for proof of its renewal.
+  graceDays: 3,
 };
 
 /** What each product grants. Prices are the stores' to say. */
@@ -27,6 +29,16 @@ export const CATALOGUE = {
   'credit.2000': {kind: 'credit', cents: 2000},
 };
 
+/** `85¢`, `$5.00`. */
+export const formatCents = cents =>
+  cents < 100 ? `${cents}¢` : `$${(cents / 100).toFixed(2)}`;
+
+/** `$4.85 of credit`, `1 minute`. No plan or product holds both. */
+export const describeAmount = ({cents, minutes}) =>
+  cents > 0
+    ? `${formatCents(cents)} of credit`
+    : `${minutes} ${minutes === 1 ? 'minute' : 'minutes'}`;
+
 export const productIdField = z.enum(Object.keys(CATALOGUE));
 
 export const planSchema = z.object({
@@ -38,13 +50,17 @@ export const planSchema = z.object({
   includedMinutesLeft: countField,
   packMinutes: countField,
   periodEnd: timeField.nullable(),
+  // Later than `periodEnd` when further periods are paid for.
+  paidThrough: timeField.nullable(),
   storeProductId: z.string().nullable(),
   affordableMinutes: countField,
   // What a call would be refused with now.
   refusal: z.enum(['add_credit', 'subscribe']).nullable(),
+  // Paid for, and granted once the user confirms what the switch forfeits.
+  waitingProducts: z.array(productIdField),
 });
 
-/** Amounts are never negative: `type` says which way they went. */
+/** `minutes` and `amountCents` are never negative: `type` says which way they went. */
 export const usageEntrySchema = z.object({
   id: idField,
   userId: idField,
@@ -53,11 +69,20 @@ export const usageEntrySchema = z.object({
   amountCents: countField,
   at: timeField,
   callId: idField.nullable(),
+  // Signed. Summed over the log, they give the plan's three balances.
+  creditChange: z.int(),
+  includedChange: z.int(),
+  packChange: z.int(),
+  // A purchase's product, or 'trial'.
   productId: z.string().nullable(),
+  // The calendar day that a recorder fee pays for.
+  day: z.iso.date().nullable(),
+  reason: z.enum(['switch', 'period_ended', 'trial_ended']).nullable(),
   call: z
     .object({
       remoteE164: e164Field.nullable(),
       direction: z.enum(['inbound', 'outbound']),
+      startedAt: timeField,
       talkSec: countField,
     })
     .nullable(),
@@ -69,7 +94,11 @@ export const billingEndpoints = {
   readPlan: {
     route: 'GET /plan',
     summary: 'Read the plan and its usage entries, newest first',
-    query: z.object({cursor: cursorField.optional()}),
+    query: z.object({
+      cursor: cursorField
+        .regex(/^\d*$/, 'That cursor is not valid.')
+        .optional(),
+    }),
     response: z.object({
       plan: planSchema,
       usage: z.array(usageEntrySchema),
@@ -85,8 +114,9 @@ export const billingEndpoints = {
   confirmForfeit: {
     route: 'POST /billing/confirm',
     summary:
-      'Agree to lose at most this much when the product’s receipt arrives',
+      'Agree to what a product forfeits: now if it is waiting, else when its receipt arrives',
     body: z.object({productId: productIdField, forfeit: forfeitSchema}),
+    response: z.object({plan: planSchema}),
   },
   submitReceipt: {
     route: 'POST /billing/receipt',
@@ -98,6 +128,10 @@ export const billingEndpoints = {
       proof: z.string().max(20000).optional(),
       signature: z.string().max(2000).optional(),
     }),
-    response: z.object({granted: z.boolean(), plan: planSchema}),
+    response: z.object({
+      // With any of these the server has kept the receipt, and the store can finish it.
+      outcome: z.enum(['granted', 'waiting', 'repeated', 'expired']),
+      plan: planSchema,
+    }),
   },
 };

@@ -4,5 +4,10 @@
  *   Takes the body of `POST /billing/receipt`. Rejects with a `bad_receipt` refusal.
  */
 
-/** @typedef {{transactionId: string, productId: string, purchasedAt: Date, expiresAt: ?Date}} Purchase */
+/**
+ * @typedef {object} Purchase
+ * @property {string} transactionId The same for every proof of one payment, and for no other.
+ * @property {string} productId
+ * @property {?Date} expiresAt The end of the period that a subscription's payment covers.
+ */
 export const RECEIPTS = ['verify'];

@@ -1,0 +1,19 @@
+import {createCodes} from './codes.js';
+import {createDevices} from './devices.js';
+import {createProfile} from './profile.js';
+import {accountRoutes} from './routes.js';
+import {createSignIn} from './signIn.js';
+
+export function createAccounts(context) {
+  const codes = createCodes(context);
+  const devices = createDevices(context);
+  const signIn = createSignIn(context, {codes, devices});
+  const profile = createProfile(context, {codes, devices});
+
+  return {
+    authenticate: devices.authenticate,
+    handlers: accountRoutes({signIn, profile, devices}),
+    start: () =>
+      context.jobs.repeat('forget-codes', '41 * * * *', codes.forgetOld),
+  };
+}
