@@ -18,7 +18,12 @@ export function createApprovingReceipts({clock}) {
       throw new Refusal('bad_receipt');
     }
     if (CATALOGUE[productId].kind !== 'subscription') {
-      return {transactionId: `dev:${id}`, productId, expiresAt: null};
+      return {
+        transactionId: `dev:${id}`,
+        productId,
+        quantity: 1,
+        expiresAt: null,
+      };
     }
     const endOf = month => monthsAfter(Number(boughtAt), month);
     let month = 1;
@@ -28,6 +33,7 @@ export function createApprovingReceipts({clock}) {
     return {
       transactionId: `dev:${id}:${month}`,
       productId,
+      quantity: 1,
       expiresAt: new Date(endOf(month)),
     };
   }

@@ -109,7 +109,11 @@ export const billingEndpoints = {
     route: 'POST /billing/quote',
     summary: 'Tell what buying a product would forfeit',
     body: z.object({productId: productIdField}),
-    response: z.object({forfeit: forfeitSchema.nullable()}),
+    response: z.object({
+      forfeit: forfeitSchema.nullable(),
+      // False when the server would refuse the receipt, so nobody should pay.
+      takesPurchases: z.boolean(),
+    }),
   },
   confirmForfeit: {
     route: 'POST /billing/confirm',

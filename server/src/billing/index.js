@@ -7,7 +7,7 @@ import {planView} from './views.js';
 
 /** Plans and balances. No other area writes one. */
 export function createBilling(context) {
-  const {db, jobs} = context;
+  const {jobs} = context;
   const plans = createPlans(context);
   const sales = createSales(context, plans);
 
@@ -30,7 +30,7 @@ export function createBilling(context) {
     changeTimeZone: (trx, userId, timeZone) =>
       plans.apply(trx, userId, ledger => changeTimeZone(ledger, timeZone)),
 
-    handlers: billingRoutes({db, plans, sales}),
+    handlers: billingRoutes(context, {plans, sales}),
     start: () => jobs.repeat('settle-plans', '* * * * *', plans.settleAllDue),
   };
 }

@@ -4,7 +4,7 @@ import {entryView, planView} from './views.js';
 
 const ENTRIES_PER_PAGE = 50;
 
-export const billingRoutes = ({db, plans, sales}) => ({
+export const billingRoutes = ({db, receipts}, {plans, sales}) => ({
   async readPlan({userId, query}) {
     const plan = await plans.read(userId);
     const fromPosition = Math.min(
@@ -26,6 +26,7 @@ export const billingRoutes = ({db, plans, sales}) => ({
 
   quotePurchase: async ({userId, body}) => ({
     forfeit: lossFrom(await plans.read(userId), body.productId),
+    takesPurchases: Boolean(receipts),
   }),
 
   async confirmForfeit({userId, body}) {

@@ -18,7 +18,7 @@ export function createSales({db, clock, apps, receipts}, plans) {
         'This server is not set up to take purchases.',
       );
     }
-    const {transactionId, productId, expiresAt} =
+    const {transactionId, productId, quantity, expiresAt} =
       await receipts.verify(receipt);
     const {plan, result} = await db.transaction().execute(async trx => {
       const current = await plans.apply(trx, userId);
@@ -30,7 +30,11 @@ export function createSales({db, clock, apps, receipts}, plans) {
       });
       if (!firstUse) {
         return plans.apply(trx, userId, ledger =>
-          receivePurchase(ledger, {productId, expiresAt: expiresAt?.getTime()}),
+          receivePurchase(ledger, {
+            productId,
+            quantity,
+            expiresAt: expiresAt?.getTime(),
+          }),
         );
       }
       if (firstUse.userId !== userId) {

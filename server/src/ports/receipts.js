@@ -8,6 +8,7 @@
  * @typedef {object} Purchase
  * @property {string} transactionId The same for every proof of one payment, and for no other.
  * @property {string} productId
+ * @property {number} quantity
  * @property {?Date} expiresAt The end of the period that a subscription's payment covers.
  */
 export const RECEIPTS = ['verify'];

@@ -72,15 +72,16 @@ function grant(ledger, purchase) {
 }
 
 /** Takes a purchase that has not been seen before, and returns what became of it. */
-export function receivePurchase(ledger, purchase) {
-  if (purchase.expiresAt && purchase.expiresAt <= ledger.now) {
+export function receivePurchase(ledger, {productId, quantity = 1, expiresAt}) {
+  if (expiresAt && expiresAt <= ledger.now) {
     return 'expired';
   }
-  if (!mayGrant(ledger, purchase.productId)) {
-    ledger.plan.waitingProducts.push(purchase.productId);
+  const items = Array(quantity).fill(productId);
+  if (!mayGrant(ledger, productId)) {
+    ledger.plan.waitingProducts.push(...items);
     return 'waiting';
   }
-  grant(ledger, purchase);
+  items.forEach(() => grant(ledger, {productId, expiresAt}));
   return 'granted';
 }
 
