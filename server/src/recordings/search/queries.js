@@ -1,0 +1,132 @@
+// Each query takes a search: `{userId, filters, cursor, limit}`, and where it
+// matches text also `{terms, digits}`.
+import {sql} from 'kysely';
+import {anyOf, isPast, listedOf, newestFirst, ROW_COLUMNS} from '../queries.js';
+import {needleOf, queryOn} from './keys.js';
+
+function isWithOneOf(numbers) {
+  const known = numbers.filter(Boolean);
+  // Only a plain equality lets the index hand over the rows in order.
+  const isKnown = sql`recordings.remote_e164 = ${known.length === 1 ? known[0] : anyOf(known)}`;
+  return numbers.includes(null)
+    ? sql`(${isKnown} or recordings.remote_e164 is null)`
+    : isKnown;
+}
+
+const FILTERS = {
+  callers: isWithOneOf,
+  numbers: isWithOneOf,
+  tagId: tagId => sql`exists (
+    select from recording_tags
+    where recording_id = recordings.id and tag_id = ${tagId}
+      and user_id = recordings.user_id and started_at = recordings.started_at
+  )`,
+  direction: direction => sql`recordings.direction = ${direction}`,
+  voicemail: wanted =>
+    wanted ? sql`recordings.voicemail` : sql`not recordings.voicemail`,
+  from: time => sql`recordings.started_at >= ${new Date(time)}`,
+  before: time => sql`recordings.started_at < ${new Date(time)}`,
+};
+
+export const filtered = (db, {userId, filters}) =>
+  Object.entries(filters).reduce(
+    (query, [name, value]) => query.where(FILTERS[name](value)),
+    listedOf(db, userId),
+  );
+
+export const findFiltered = (db, search) =>
+  newestFirst(filtered(db, search), search.cursor)
+    .select(['id', 'startedAt'])
+    .limit(search.limit)
+    .execute();
+
+/** The first and last call that a search's dates and cursor leave. */
+export function findSpan(db, {userId, filters: {from, before}, cursor}) {
+  const filters = {...(from && {from}), ...(before && {before})};
+  return filtered(db, {userId, filters})
+    .where('startedAt', '<=', cursor?.at ?? sql`'infinity'`)
+    .select(({fn}) => [
+      fn.max('startedAt').as('newest'),
+      fn.min('startedAt').as('oldest'),
+    ])
+    .executeTakeFirst();
+}
+
+/** The index knows pairs of words. Whether a longer phrase's pairs stand in a row is read from the text. */
+function holdsPhrases({terms, digits}) {
+  const checks = terms
+    .filter(({words}) => words.length > 2)
+    .map(
+      term => sql`exists (
+        select from passages
+        where recording_id = recordings.id and strpos(words, ${needleOf(term)}) > 0
+        offset 0
+      )`,
+    );
+  return sql`(strpos(recordings.remote_e164, ${digits}) > 0 or ${sql.join([sql`true`, ...checks], sql` and `)})`;
+}
+
+// "offset 0" keeps the planner to this order: sort the candidates, then look
+// at each in turn until there are enough.
+async function confirm(db, search, candidates) {
+  const passes = filtered(db, search)
+    .select('id')
+    .whereRef('id', '=', 'candidate.id')
+    .where(holdsPhrases(search));
+  const {rows} = await sql`
+    select candidate.id, candidate.started_at
+    from (
+      select * from (${candidates}) as entry
+      where ${isPast(search.cursor, 'startedAt', 'id')}
+      order by started_at desc, id desc offset 0
+    ) as candidate, lateral (${passes} offset 0) as passed
+    order by candidate.started_at desc, candidate.id desc
+    limit ${search.limit}
+  `.execute(db);
+  return rows;
+}
+
+const queriesOn = (shelves, search) =>
+  sql`${shelves.map(shelf => queryOn(shelf, search))}::text[]::tsquery[]`;
+
+export const findOnShelves = (db, search, shelves) =>
+  confirm(
+    db,
+    search,
+    sql`select id, started_at from unnest(${queriesOn(shelves, search)}) as query, entries_matching(query)`,
+  );
+
+export const findAmong = (db, search, {ids, shelves}) =>
+  confirm(
+    db,
+    search,
+    sql`
+      select recording_id as id, started_at from search_entries
+      where recording_id = ${anyOf(ids)}
+        and keys @@ ((select ${queriesOn(shelves, search)}))[array_position(${shelves}::text[], shelf)]
+    `,
+  );
+
+/** For each recording, the first of its texts that hold the most terms. */
+function bestPassage(terms) {
+  const score = sql.join(
+    terms.map(term => sql`(strpos(words, ${needleOf(term)}) > 0)::integer`),
+    sql` + `,
+  );
+  return sql`(
+    select json_build_object('source', source, 'text', text, 'atSec', at_sec, 'speaker', speaker)
+    from (
+      select * from passages
+      where recording_id = recordings.id and ${score} > 0
+      order by ${score} desc, source = 'transcript' desc, at_sec
+      limit 1
+    ) as best
+  )`;
+}
+
+export const findResults = (db, {userId, terms}, ids) =>
+  newestFirst(listedOf(db, userId))
+    .select(ROW_COLUMNS)
+    .$if(terms.length > 0, query => query.select(bestPassage(terms).as('best')))
+    .where('id', '=', anyOf(ids))
+    .execute();

@@ -1,0 +1,6 @@
+import {taggingRoutes} from './tagging.js';
+import {tagRoutes} from './tags.js';
+
+export const createTags = context => ({
+  handlers: {...tagRoutes(context), ...taggingRoutes(context)},
+});
