@@ -1,3 +1,8 @@
+import {followArchive} from '../offline/followArchive';
+import {keepDownloads} from '../offline/keepDownloads';
+import {keepOpened} from '../offline/keepOpened';
+import {syncTagEdits} from '../offline/syncTagEdits';
+import {drivePlayer} from '../player/drivePlayer';
 import {reportDevice} from './deviceReports';
 import {resendReceipts} from './resendReceipts';
 import {reportDialledState} from './slices/forwarding/report';
@@ -7,4 +12,13 @@ import {reportDialledState} from './slices/forwarding/report';
  * is restored, with the store, the query client and the services, and returns
  * a function that stops it.
  */
-export const WATCHERS = [reportDevice, resendReceipts, reportDialledState];
+export const WATCHERS = [
+  drivePlayer,
+  keepOpened,
+  keepDownloads,
+  followArchive,
+  syncTagEdits,
+  reportDevice,
+  resendReceipts,
+  reportDialledState,
+];

@@ -1,0 +1,133 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo, useState} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {useFollowPlayback} from '../../../../hooks/useFollowPlayback';
+import {useNotes} from '../../../../hooks/useNotes';
+import {usePlayStatus} from '../../../../hooks/usePlayer';
+import {buildTimeline} from '../../../../utils/archive/timeline';
+import {Banner, Segmented} from '../../../common';
+import {MiniPlayer} from '../../player/MiniPlayer';
+import {PlayerCard} from '../../player/PlayerCard';
+import {ArchiveBanner} from '../../recordings/ArchiveBanner';
+import {Summary} from '../Summary';
+import {PANES} from './panes';
+import {styles} from './style';
+
+// From this height the player stays in place and only the pane scrolls.
+const ROOMY_HEIGHT = 740;
+const NO_AUDIO = {
+  processing: {
+    icon: 'timer-sand',
+    title: 'Processing.',
+    message: 'The audio appears here in a moment.',
+  },
+  failed: {
+    kind: 'danger',
+    icon: 'alert-circle-outline',
+    title: 'No audio was saved.',
+    message: 'The call’s notes and details are kept.',
+  },
+};
+const KEEP_NO_POSITION = {disabled: true};
+
+const idOf = ({id}) => id;
+const typeOf = item => (item.paused ? 'pause' : 'entry');
+
+export function DetailBody({recording, detail, transcript, openAtSec}) {
+  const {height, fontScale} = useWindowDimensions();
+  const pinned = height / fontScale >= ROOMY_HEIGHT;
+  const [paneName, setPaneName] = useState(PANES[0].value);
+  const [playerEnd, setPlayerEnd] = useState(Infinity);
+  const [pastPlayer, setPastPlayer] = useState(false);
+  const elsewhere = usePlayStatus(recording.id) === 'idle';
+  const {writeNote} = useNotes(recording.id);
+
+  const timeline = useMemo(
+    () => buildTimeline({...detail.data, ...transcript.data}),
+    [detail.data, transcript.data],
+  );
+  const {list, currentId, onLoad} = useFollowPlayback({
+    recordingId: recording.id,
+    timeline,
+    openAtSec,
+    shown: paneName === 'transcript',
+    free: pinned || pastPlayer,
+  });
+  const {
+    before,
+    items = [],
+    draw,
+    after,
+  } = PANES.find(({value}) => value === paneName).build({
+    recording,
+    detail,
+    transcript,
+    timeline,
+    currentId,
+    writeNote,
+  });
+
+  function showPane(name) {
+    if (pinned) {
+      list.current.scrollToOffset({offset: 0});
+    }
+    setPaneName(name);
+  }
+
+  const top = (
+    <View style={styles.top}>
+      <View
+        onLayout={({nativeEvent}) => setPlayerEnd(nativeEvent.layout.height)}>
+        <ArchiveBanner query={detail} detail="" style={styles.banner} />
+        <Summary recording={recording} announced={detail.data?.announced} />
+        {recording.sizeBytes > 0 ? (
+          <PlayerCard recording={recording} detail={detail.data} />
+        ) : (
+          <Banner {...(NO_AUDIO[recording.state] ?? NO_AUDIO.failed)} />
+        )}
+      </View>
+      <Segmented
+        label="Show"
+        options={PANES}
+        value={paneName}
+        onChange={showPane}
+      />
+    </View>
+  );
+  const onCard = !pinned && styles.cardSides;
+
+  return (
+    <>
+      {pinned && <View style={styles.gutter}>{top}</View>}
+      <View style={pinned ? styles.card : styles.fill}>
+        <FlashList
+          ref={list}
+          data={items}
+          keyExtractor={idOf}
+          getItemType={typeOf}
+          renderItem={({item}) => <View style={onCard}>{draw(item)}</View>}
+          maintainVisibleContentPosition={KEEP_NO_POSITION}
+          onLoad={onLoad}
+          onScroll={({nativeEvent}) =>
+            setPastPlayer(!pinned && nativeEvent.contentOffset.y > playerEnd)
+          }
+          contentContainerStyle={pinned ? undefined : styles.scrolling}
+          ListHeaderComponent={
+            <>
+              {!pinned && top}
+              <View style={[styles.start, onCard, !pinned && styles.cardTop]}>
+                {before}
+              </View>
+            </>
+          }
+          ListFooterComponent={
+            <View style={[styles.end, onCard, !pinned && styles.cardBottom]}>
+              {after}
+            </View>
+          }
+        />
+      </View>
+      {(elsewhere || pastPlayer) && <MiniPlayer floating />}
+    </>
+  );
+}

@@ -1,0 +1,59 @@
+import {View} from 'react-native';
+import {useSheet} from '../../../../hooks/useSheet';
+import {useTags} from '../../../../hooks/useTags';
+import {describePeriod, KINDS} from '../../../../utils/archive/filters';
+import {Chip, IconButton, SearchField} from '../../../common';
+import {styles} from './style';
+
+export function ArchiveSearch({text, setText, filters, setFilters}) {
+  const openSheet = useSheet();
+  const tag = useTags().tags.find(({id}) => id === filters.tagId);
+  const applied = [
+    {
+      label: describePeriod(filters),
+      icon: 'calendar-blank-outline',
+      cleared: {from: '', to: ''},
+    },
+    {
+      label: KINDS[filters.kind]?.label,
+      icon: 'phone-outline',
+      cleared: {kind: ''},
+    },
+    {label: tag?.name, icon: 'tag-outline', cleared: {tagId: ''}},
+  ].filter(({label}) => label);
+
+  return (
+    <View>
+      <SearchField
+        placeholder="Search names, numbers, words"
+        value={text}
+        onChangeText={setText}
+        trailing={
+          <IconButton
+            icon="tune-variant"
+            label="Filters"
+            iconSize={22}
+            tone={applied.length > 0 ? 'accent' : 'muted'}
+            onPress={() =>
+              openSheet('filters', {
+                title: 'Filters',
+                filters,
+                onApply: setFilters,
+              })
+            }
+          />
+        }
+      />
+      <View style={styles.applied}>
+        {applied.map(({cleared, ...chip}) => (
+          <Chip
+            key={chip.icon}
+            selected
+            onRemove={() => setFilters({...filters, ...cleared})}
+            {...chip}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}

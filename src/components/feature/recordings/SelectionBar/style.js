@@ -1,0 +1,12 @@
+import {StyleSheet} from 'react-native';
+import {space} from '../../../../constants/theme';
+
+export const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+    paddingHorizontal: space.xs,
+  },
+  count: {flex: 1},
+});

@@ -1,0 +1,76 @@
+import {
+  EmptyState,
+  IconButton,
+  Page,
+  StackHeader,
+} from '../../components/common';
+import {DetailBody} from '../../components/feature/detail/DetailBody';
+import {Unanswered} from '../../components/feature/recordings/Unanswered';
+import {useRecording} from '../../hooks/useRecording';
+import {useRecordingActions} from '../../hooks/useRecordingActions';
+
+function HeaderActions(props) {
+  const {exportAudio, showMenu} = useRecordingActions(props);
+  return (
+    <>
+      <IconButton
+        icon="share-variant-outline"
+        label="Export"
+        disabled={props.recording.sizeBytes === 0}
+        onPress={exportAudio}
+      />
+      <IconButton
+        icon="dots-vertical"
+        label="More actions"
+        onPress={showMenu}
+      />
+    </>
+  );
+}
+
+function Absent({gone, query, onLeave}) {
+  return gone ? (
+    <EmptyState
+      icon="trash-can-outline"
+      title="This recording no longer exists"
+      action={{label: 'Back to recordings', onPress: onLeave}}
+    />
+  ) : (
+    <Unanswered query={query} label="Loading the recording…" />
+  );
+}
+
+export function RecordingDetailScreen({navigation, route}) {
+  const {recordingId, atSec} = route.params;
+  const {recording, gone, detail, transcript} = useRecording(recordingId);
+  const leave = () => navigation.goBack();
+
+  const header = (
+    <StackHeader title="Recording">
+      {recording && (
+        <HeaderActions
+          recording={recording}
+          detail={detail.data}
+          transcript={transcript.data}
+          onDeleted={leave}
+        />
+      )}
+    </StackHeader>
+  );
+
+  return (
+    <Page scroll={false} header={header}>
+      {recording ? (
+        <DetailBody
+          key={recordingId}
+          recording={recording}
+          detail={detail}
+          transcript={transcript}
+          openAtSec={Number(atSec) || null}
+        />
+      ) : (
+        <Absent gone={gone} query={detail} onLeave={leave} />
+      )}
+    </Page>
+  );
+}
