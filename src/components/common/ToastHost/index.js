@@ -1,0 +1,66 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {AppText} from '../core/AppText';
+import {Button} from '../core/Button';
+import {Card} from '../core/Card';
+import {Icon} from '../core/Icon';
+import {styles} from './style';
+
+// Clears the tab bar, or a screen's main button.
+const LIFT = 88;
+
+function ToastCard({message, failed, action, hide}) {
+  useAnnouncement(message);
+  return (
+    <View style={styles.lane}>
+      <Card
+        warm={!failed}
+        role="alert"
+        style={[
+          styles.toast,
+          failed && styles.failed,
+          !action && styles.untouchable,
+        ]}>
+        <Icon
+          name={failed ? 'alert-circle-outline' : 'information-outline'}
+          size={22}
+          tone={failed ? 'danger' : 'highlight'}
+        />
+        <AppText variant="small" style={styles.message}>
+          {message}
+        </AppText>
+        {action && (
+          <Button
+            kind="link"
+            label={action.label}
+            onPress={() => {
+              hide();
+              action.onPress();
+            }}
+          />
+        )}
+      </Card>
+    </View>
+  );
+}
+
+const draw = ({isVisible, type, text1, props, hide}) =>
+  isVisible && (
+    <ToastCard
+      message={text1}
+      failed={type === 'error'}
+      action={props.action}
+      hide={hide}
+    />
+  );
+
+const CONFIG = {info: draw, error: draw};
+
+export function ToastHost() {
+  const {bottom} = useSafeAreaInsets();
+  return (
+    <Toast config={CONFIG} position="bottom" bottomOffset={bottom + LIFT} />
+  );
+}

@@ -1,0 +1,17 @@
+import {StyleSheet} from 'react-native';
+import {colors, column, sizes, space} from '../../../constants/theme';
+
+export const styles = StyleSheet.create({
+  lane: {...column, paddingHorizontal: space.lg, pointerEvents: 'box-none'},
+  toast: {
+    minHeight: sizes.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingVertical: space.xs,
+    boxShadow: `0 8px 24px ${colors.scrim}`,
+  },
+  failed: {borderColor: colors.danger},
+  untouchable: {pointerEvents: 'none'},
+  message: {flex: 1, paddingVertical: space.xs},
+});
