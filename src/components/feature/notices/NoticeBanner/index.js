@@ -1,0 +1,58 @@
+import {useCallerName} from '../../../../hooks/useAddressBook';
+import {useGoTo} from '../../../../hooks/useGoTo';
+import {usePermission} from '../../../../hooks/usePermission';
+import {ROUTES} from '../../../../navigator/config/routeNames';
+import {formatDayAndClock} from '../../../../utils/archive/dates';
+import {describeNotice} from '../../../../utils/noticeWords';
+import {AppText, Banner, Button} from '../../../common';
+
+/** `onLeave` runs before an action opens another screen. */
+export function NoticeBanner({notice, onDismiss, onLeave, children}) {
+  const {recordingId, remoteE164} = notice;
+  const caller = useCallerName(remoteE164);
+  const notifications = usePermission('notifications');
+  const goTo = useGoTo();
+  const {icon, title, why, remedy} = describeNotice(notice, caller);
+
+  const link = (label, route, params) => (
+    <Button
+      kind="link"
+      label={label}
+      onPress={() => {
+        onLeave?.();
+        goTo(route, params);
+      }}
+    />
+  );
+
+  return (
+    <Banner
+      icon={icon}
+      title={title}
+      message={
+        <>
+          {why}
+          <AppText variant="caption" tone="muted">
+            {`\n${formatDayAndClock(notice.at)}`}
+          </AppText>
+        </>
+      }
+      onDismiss={onDismiss}>
+      {recordingId && link('Listen', ROUTES.RecordingDetail, {recordingId})}
+      {remedy === 'plan' && link('See plans', ROUTES.Plan)}
+      {remedy === 'forwarding' &&
+        link('Check forwarding', ROUTES.ForwardingSetup)}
+      {remedy === 'notifications' && notifications.status !== 'granted' && (
+        <Button
+          kind="link"
+          label="Allow notifications"
+          onPress={notifications.ask}
+        />
+      )}
+      {!remedy &&
+        remoteE164 &&
+        link('Call back', ROUTES.Dialer, {number: remoteE164})}
+      {children}
+    </Banner>
+  );
+}

@@ -1,0 +1,42 @@
+import {ownNumberField} from '#contract';
+import {AppText, Button, Page, StackHeader} from '../../components/common';
+import {NumberField} from '../../components/feature/onboarding/NumberField';
+import {useFieldForm} from '../../hooks/useFieldForm';
+import {useSignIn} from '../../hooks/useSignIn';
+import {ROUTES} from '../../navigator/config/routeNames';
+import {styles} from './Onboarding.style';
+
+export function SignInNumberScreen({navigation}) {
+  const {sendCode} = useSignIn();
+  const form = useFieldForm({
+    schema: ownNumberField,
+    async onSubmit(phoneE164, channel = 'sms') {
+      await sendCode(phoneE164, channel);
+      navigation.navigate(ROUTES.SignInCode);
+    },
+  });
+
+  return (
+    <Page
+      header={<StackHeader />}
+      contentStyle={styles.step}
+      footer={
+        <Button label="Send code" busy={form.busy} onPress={form.submit} />
+      }>
+      <AppText heading variant="display">
+        {'What’s your\nmobile number?'}
+      </AppText>
+      <AppText variant="small">
+        We text you a code to prove that it is yours. It signs you in, or starts
+        your free trial.
+      </AppText>
+      <NumberField {...form.field} onSubmit={form.submit} />
+      <Button
+        kind="link"
+        label="Get the code by e-mail"
+        onPress={() => form.submitWith('email')}
+        style={styles.link}
+      />
+    </Page>
+  );
+}
