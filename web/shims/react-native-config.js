@@ -1,0 +1,1 @@
+export default {SAIDSO_SERVER_URL: location.origin};
