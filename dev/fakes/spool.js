@@ -11,7 +11,8 @@ const toSamples = seconds => Math.round(seconds * SAMPLE_RATE);
 
 /** A real spool that is fed 8 kHz PCM in place of a call. */
 export async function startSpool({folder, callId}) {
-  const writer = await createSpoolWriter({folder, callId});
+  const writer = createSpoolWriter({folder, callId});
+  await writer.started;
   let end = 0;
 
   return {

@@ -5,29 +5,26 @@ const {alaw, mulaw} = laws;
 /** Inside the server all audio is µ-law, where this byte is silence. */
 export const SILENCE = 0xff;
 
-const PCM_OF_MULAW = mulaw.decode(Uint8Array.from(Array(256).keys()));
+const EVERY_BYTE = Uint8Array.from(Array(256).keys());
+const PCM_OF_MULAW = mulaw.decode(EVERY_BYTE);
 
 export const decodeSample = byte => PCM_OF_MULAW[byte];
 export const encodeSample = sample => mulaw.encodeSample(sample) & 0xff;
 
 function translator(from, to) {
-  const table = to.encode(from.decode(Uint8Array.from(Array(256).keys())));
-  return bytes => {
-    for (let index = 0; index < bytes.length; index += 1) {
-      bytes[index] = table[bytes[index]];
-    }
-  };
+  const table = to.encode(from.decode(EVERY_BYTE));
+  return bytes => bytes.map(byte => table[byte]);
 }
 
-/** `encode` and `decode` go between PCM and the codec; the other two work in place. */
+/** `encode` and `decode` go between PCM and the codec. */
 export const CODECS = {
   PCMU: {
     name: 'PCMU',
     payloadType: 0,
     encode: mulaw.encode,
     decode: mulaw.decode,
-    toMulaw() {},
-    fromMulaw() {},
+    toMulaw: bytes => bytes,
+    fromMulaw: bytes => bytes,
   },
   PCMA: {
     name: 'PCMA',

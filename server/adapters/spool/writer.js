@@ -4,7 +4,6 @@ import {
   encodeHeader,
   FOLDER_MODE,
   FRAME_BYTES,
-  MAX_GAPS,
   offsetOf,
   OPEN_ENDED,
   OPEN_MODE,
@@ -44,28 +43,23 @@ async function createFile(folder, callId) {
 }
 
 /**
- * Starts a call's spool. Nothing but `close` waits for the disk. While the disk
+ * Starts a call's spool. No audio waits for the disk. While the disk
  * refuses, the last minute waits in memory, and each new write tries again.
  */
-export async function createSpoolWriter({
-  folder,
-  callId,
-  onFailed,
-  onRestored,
-}) {
-  const file = await createFile(folder, callId);
+export function createSpoolWriter({folder, callId, onFailed, onRestored}) {
   const backlog = [];
   const gaps = [];
+  let file;
   let pause;
   let gapsChanged = false;
-  let failing = false;
+  let failure = null;
   let syncedTo = 0;
   let syncing;
   let writing;
 
   function fail(error) {
-    if (!failing) {
-      failing = true;
+    if (!failure) {
+      failure = error;
       onFailed?.(error);
     }
   }
@@ -104,11 +98,12 @@ export async function createSpoolWriter({
   async function writeBacklog() {
     const hadAudio = backlog.length > 0;
     try {
-      do {
+      file ??= await createFile(folder, callId);
+      while (gapsChanged || backlog.length > 0) {
         await writeNext();
-      } while (gapsChanged || backlog.length > 0);
-      if (failing && hadAudio) {
-        failing = false;
+      }
+      if (failure && hadAudio) {
+        failure = null;
         onRestored?.();
       }
     } catch (error) {
@@ -129,18 +124,17 @@ export async function createSpoolWriter({
   }
 
   return {
+    /** Rejects when the file could not be made. Later writes still try. */
+    started: flush().then(() => failure && Promise.reject(failure)),
+
     /** Adds frames from the sample `at` on. Whatever is skipped is silence. */
     write(at, frames) {
       backlog.push({at, frames});
       flush();
     },
 
-    /** Throws at once, changing nothing, when there is no room for the mark. */
     markPaused(paused, at) {
       if (paused && !pause) {
-        if (gaps.length >= MAX_GAPS) {
-          throw new RangeError(`A call can be paused ${MAX_GAPS} times.`);
-        }
         pause = {start: at, end: OPEN_ENDED};
         gaps.push(pause);
       } else if (!paused && pause) {
@@ -155,9 +149,11 @@ export async function createSpoolWriter({
       await writing;
       await saveGaps();
       await syncing;
-      await file.chmod(SEALED_MODE).catch(fail);
-      await sync(Infinity).catch(fail);
-      await file.close().catch(fail);
+      if (file) {
+        await file.chmod(SEALED_MODE).catch(fail);
+        await sync(Infinity).catch(fail);
+        await file.close().catch(fail);
+      }
     },
   };
 }

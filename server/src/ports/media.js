@@ -15,7 +15,7 @@
  * - `recordingRestored`: it can be written again.
  * - `failed`: audio has stopped for good.
  *
- * Its methods do nothing once it is closed.
+ * Its methods do nothing once it is closed; those that negotiate then reject.
  *
  * @typedef {object} Bridge
  * @property {import('./trunk.js').Negotiator} negotiator
@@ -23,7 +23,8 @@
  *   Answers the app's offer, replacing any earlier connection. A bad offer rejects and changes nothing.
  * @property {() => void} disconnectApp Drops the app's connection, if any, with no `appLost`.
  * @property {(callId: string) => Promise<void>} startRecording
- *   Starts the call's spool at second zero. Rejects when it cannot be written.
+ *   Starts the call's spool at second zero. Rejects when it cannot be written,
+ *   but keeps trying, so `recordingRestored` may follow.
  * @property {(paused: boolean) => Promise<void>} setPaused A pause is spooled as silence and marked.
  * @property {(held: boolean) => void} setHeld Neither side is heard or spooled while the user holds.
  * @property {(prompt: Prompt, to: 'both' | 'app' | 'trunk') => Promise<boolean>} play
