@@ -1,0 +1,2 @@
+export {createCallService} from './callService.js';
+export {createWebRtcAudio} from './webRtcAudio.js';
