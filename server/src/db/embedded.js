@@ -1,6 +1,6 @@
 import {once} from 'node:events';
 import {existsSync} from 'node:fs';
-import {readFile} from 'node:fs/promises';
+import {constants, cp, readFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import {Worker} from 'node:worker_threads';
 import lockfile from 'proper-lockfile';
@@ -105,5 +105,19 @@ export async function openEmbedded({folder}) {
     await unlock?.();
   }
 
-  return {pool, close};
+  /** Holds up other queries only for as long as the files take to copy. */
+  async function copyTo(destination) {
+    const {query, release} = await pool.connect();
+    try {
+      await query('checkpoint');
+      await cp(folder, destination, {
+        recursive: true,
+        mode: constants.COPYFILE_FICLONE,
+      });
+    } finally {
+      release();
+    }
+  }
+
+  return {pool, copyTo, close};
 }

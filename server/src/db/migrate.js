@@ -9,18 +9,20 @@ const fromFile = name => ({
   },
 });
 
-async function getMigrations() {
-  const names = await readdir(FOLDER);
-  return Object.fromEntries(
-    names
-      .filter(name => name.endsWith('.sql'))
-      .map(name => [name, fromFile(name)]),
-  );
+export async function listMigrations() {
+  return (await readdir(FOLDER)).filter(name => name.endsWith('.sql')).sort();
 }
 
-export async function migrate(db) {
-  const migrator = new Migrator({db, provider: {getMigrations}});
-  const {error} = await migrator.migrateToLatest();
+export async function migrate(db, upTo) {
+  const names = await listMigrations();
+  const migrations = Object.fromEntries(
+    names.map(name => [name, fromFile(name)]),
+  );
+  const migrator = new Migrator({
+    db,
+    provider: {getMigrations: async () => migrations},
+  });
+  const {error} = await migrator.migrateTo(upTo ?? names.at(-1));
   if (error) {
     throw error;
   }

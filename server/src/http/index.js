@@ -4,6 +4,7 @@ import websocket from '@fastify/websocket';
 import Fastify from 'fastify';
 import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
 import {Refusal, SOCKET_PATH} from '#contract';
+import {serveAppLinks} from './appLinks.js';
 import {refusalFor} from './errors.js';
 import {serveOpenApi} from './openApi.js';
 import {registerEndpoints} from './routing.js';
@@ -83,6 +84,8 @@ export async function createHttp({
   app.get(SOCKET_PATH, {websocket: true, schema: {hide: true}}, socket =>
     onSocket(socket),
   );
+  serveAppLinks(app, settings);
   await serveWebApp(app, settings.webFolder);
+  settings.httpPlugins?.forEach(plugin => app.register(plugin));
   return app;
 }

@@ -28,7 +28,12 @@ export function createNotices({db, clock, apps}) {
       .orderBy('notices.at', 'desc')
       .limit(NOTICES_PER_PAGE)
       .execute();
-    return {notices};
+    return {
+      notices: notices.map(notice => ({
+        ...notice,
+        at: notice.at.toISOString(),
+      })),
+    };
   }
 
   async function dismissNotices({userId, body}) {
