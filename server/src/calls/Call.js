@@ -23,11 +23,10 @@ export class Call extends EventEmitter {
   connectedAt = null;
   announced = false;
   voicemailReason = null;
-  /** What is stored about the call, set when it ends. */
-  outcome = null;
 
   #clock;
   #connectedMs;
+  #ending = null;
   #timers = new Set();
 
   constructor({direction, remoteE164, clock, log}) {
@@ -46,7 +45,13 @@ export class Call extends EventEmitter {
   }
 
   get hasEnded() {
-    return this.outcome !== null;
+    return this.#ending !== null;
+  }
+
+  /** What is stored about the call once it has ended. */
+  get outcome() {
+    const {connectedAt, announced, voicemailReason} = this;
+    return {connectedAt, announced, voicemailReason, ...this.#ending};
   }
 
   attachLeg(leg) {
@@ -106,14 +111,11 @@ export class Call extends EventEmitter {
     if (this.hasEnded) {
       return;
     }
-    this.outcome = {
-      connectedAt: this.connectedAt,
+    this.#ending = {
       endedAt: this.#clock.now(),
+      endReason: reason,
       durationSec,
       talkSec,
-      announced: this.announced,
-      voicemailReason: this.voicemailReason,
-      endReason: reason,
     };
     this.#timers.forEach(stop => stop());
     this.leg?.hangUp();

@@ -19,23 +19,19 @@ function watchFarEnd(call) {
 }
 
 /** Starts the call's clock and its recording. `report` hears how the recording fares. */
-export async function startRecording(
-  call,
-  {db, recordings},
-  report = () => {},
-) {
+export function startRecording(call, {db, recordings}, report = () => {}) {
   const {bridge, voicemailReason} = call;
   call.startClock();
   watchFarEnd(call);
   bridge.on('recordingFailed', () => report({writing: false}));
   bridge.on('recordingRestored', () => report({writing: true}));
-  const writing = await call.attempt(() =>
-    bridge.startRecording(call.id).then(() => true),
-  );
-  report({writing: Boolean(writing)});
+  const started = call
+    .attempt(() => bridge.startRecording(call.id).then(() => true))
+    .then(writing => report({writing: Boolean(writing)}));
 
   // Audio never waits for the database. Settling the call makes up for a failure here.
   call.registration = call.attempt(async () => {
+    await started;
     await updateRunningCall(db, call.id, {
       status: 'active',
       connectedAt: call.connectedAt,
@@ -43,6 +39,7 @@ export async function startRecording(
     });
     report({recordingId: await recordings.begin(call.id)});
   });
+  return started;
 }
 
 /** Runs a call from the moment that both parties are connected. */

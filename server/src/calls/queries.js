@@ -93,33 +93,33 @@ export async function markAlive(db, callIds, aliveAt) {
   }
 }
 
-async function countRecentCalls(db, {userId, until, withinSec}, condition) {
+async function countRecentCalls(db, {userId, now, withinSec}, condition) {
   const {count} = await db
     .selectFrom('calls')
     .select(db.fn.countAll().as('count'))
     .where('userId', '=', userId)
-    .where('startedAt', '>', secondsBefore(until, withinSec))
-    .where('startedAt', '<', until)
+    .where('startedAt', '>', secondsBefore(now, withinSec))
+
     .where(condition)
     .executeTakeFirst();
   return count;
 }
 
-export const countDialsInHour = (db, userId, until) =>
-  countRecentCalls(db, {userId, until, withinSec: 3600}, is =>
+export const countDialsInHour = (db, userId, now) =>
+  countRecentCalls(db, {userId, now, withinSec: 3600}, is =>
     is('direction', '=', 'outbound'),
   );
 
-export const countWakesInHour = (db, userId, until) =>
-  countRecentCalls(db, {userId, until, withinSec: 3600}, is =>
+export const countWakesInHour = (db, userId, now) =>
+  countRecentCalls(db, {userId, now, withinSec: 3600}, is =>
     is('wokeUser', '=', true),
   );
 
 /** Messages still being left count too. */
-export const countMessagesInDay = (db, userId, until) =>
-  countRecentCalls(db, {userId, until, withinSec: 24 * 3600}, is =>
+export const countMessagesInDay = (db, userId, now) =>
+  countRecentCalls(db, {userId, now, withinSec: 24 * 3600}, is =>
     is.and([
-      is('voicemailReason', 'is not', null),
+      is('inMailbox', '=', true),
       is('durationSec', '>=', SHORTEST_RECORDING_SEC).or(
         'status',
         'in',

@@ -11,6 +11,7 @@ export function createSwitchboard(context) {
   const settlements = new Map();
   const unsettled = new Map();
   const endedByReason = new Map();
+  let cutOff;
   let draining = false;
   let upkeep;
   let cancelUpkeep;
@@ -38,20 +39,15 @@ export function createSwitchboard(context) {
       await settleCall(callId, outcome, context);
       unsettled.delete(callId);
     }
-    const known = new Set(calls().map(call => call.id));
-    for (const row of await findRunningCallsOn(db, settings.nodeId)) {
-      if (
-        !known.has(row.id) &&
-        !unsettled.has(row.id) &&
-        !calls().some(call => call.id === row.id)
-      ) {
-        log.warn({call: row.id}, 'Recovering a call that was cut off');
-        await settleCall(
-          row.id,
-          outcomeAfterCrash(row, await spool.seal(row.id)),
-          context,
-        );
-      }
+
+    for (const row of [...cutOff]) {
+      log.warn({call: row.id}, 'Recovering a call that was cut off');
+      await settleCall(
+        row.id,
+        outcomeAfterCrash(row, await spool.seal(row.id)),
+        context,
+      );
+      cutOff.delete(row);
     }
   }
 
@@ -75,8 +71,13 @@ export function createSwitchboard(context) {
   return {
     calls,
     endedByReason,
-    start: () => (upkeep = keepUp()),
+
     hasRoom: () => !draining && settlements.size < settings.maxCalls,
+
+    async start() {
+      cutOff = new Set(await findRunningCallsOn(db, settings.nodeId));
+      await keepUp();
+    },
 
     open(parties) {
       const call = new Call({...parties, clock, log});

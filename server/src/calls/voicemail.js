@@ -9,16 +9,25 @@ export async function sayAndHangUp(call, prompt) {
   call.end('hung_up');
 }
 
+/** Resolves with whether there is room. From here on the call no longer keeps the user busy. */
+const enterMailbox = (call, {db, billing, clock}) =>
+  db.transaction().execute(async trx => {
+    await billing.lockAccount(trx, call.user.id);
+    const inMailbox =
+      (await countMessagesInDay(trx, call.user.id, clock.now())) <
+      MESSAGES_PER_DAY;
+    await updateRunningCall(trx, call.id, {
+      inMailbox,
+      voicemailReason: call.voicemailReason,
+    });
+    return inMailbox;
+  });
+
 // A forwarded call has skipped the carrier's voicemail, and sending it back would loop.
 export async function takeMessage(call, reason, context) {
-  const {db} = context;
   call.voicemailReason = reason;
-  const earlierMessages = await call.attempt(async () => {
-    // From here on the call no longer keeps the user busy.
-    await updateRunningCall(db, call.id, {voicemailReason: reason});
-    return countMessagesInDay(db, call.user.id, call.startedAt);
-  });
-  if (earlierMessages >= MESSAGES_PER_DAY) {
+  // If the database cannot say, the message is taken.
+  if ((await call.attempt(() => enterMailbox(call, context))) === false) {
     call.voicemailReason = 'mailbox_full';
     return sayAndHangUp(call, 'mailboxFull');
   }

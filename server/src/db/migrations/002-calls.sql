@@ -18,6 +18,8 @@ create table calls (
   woke_user boolean not null default false,
   -- Set when the call went to the mailbox and not to the user.
   voicemail_reason text,
+  -- Whether the mailbox had room for it.
+  in_mailbox boolean not null default false,
   end_reason text,
   -- The node that carries the call, and when it last said so.
   node_id text not null,
