@@ -14,9 +14,12 @@ const icon = (name, size, purpose) => ({
   purpose,
 });
 
-export default defineConfig({
+export default defineConfig(({mode}) => ({
   root: web,
-  build: {chunkSizeWarningLimit: 2500},
+  build: {
+    chunkSizeWarningLimit: 2000,
+    rolldownOptions: {checks: {pluginTimings: false}},
+  },
   plugins: [
     reactNative({shims: join(web, 'shims')}),
     smallFonts({source: join(import.meta.dirname, 'src')}),
@@ -44,6 +47,6 @@ export default defineConfig({
         navigateFallbackAllowlist: [/^\/(app(\/.*)?)?(\?.*)?$/],
       },
     }),
-    compression({include: /assets\/.*\.(js|css)$/}),
+    mode === 'production' && compression({include: /assets\/.*\.(js|css)$/}),
   ],
-});
+}));

@@ -26,6 +26,7 @@ export async function buildWebApp({outDir, variant = 'carrier'}) {
   }
   await build({
     configFile: join(project, 'vite.config.js'),
+    mode: variant === 'release' ? 'production' : variant,
     logLevel: 'warn',
     build: {outDir: resolve(outDir), emptyOutDir: false},
     plugins: variant === 'release' ? [] : [enterThrough(variant)],

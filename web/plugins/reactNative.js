@@ -16,6 +16,10 @@ export const reactNative = ({shims}) => ({
       global: 'globalThis',
       'process.env.JEST_WORKER_ID': 'undefined',
     },
+    // "use client" means nothing where no server renders.
+    build: {rolldownOptions: {checks: {moduleLevelDirective: false}}},
+    // A default import of a CommonJS package means what it means to Metro.
+    legacy: {inconsistentCjsInterop: true},
     resolve: {
       extensions: EXTENSIONS,
       alias: [
