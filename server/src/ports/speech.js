@@ -7,7 +7,12 @@
  *   loading model, and throws when there is none.
  */
 
-/** @typedef {{them: Int16Array, me: Int16Array}} Voices The same stretch of each side, at 8 kHz. */
+/**
+ * The same stretch of each side, at 8 kHz. With `prompts`, their echo in a
+ * microphone stays out of the text.
+ *
+ * @typedef {{them: Int16Array, me: Int16Array, prompts?: Int16Array}} Voices
+ */
 
 /**
  * @typedef {object} TranscribeOptions
