@@ -14,7 +14,7 @@ export function turnAt(turns, seconds) {
 }
 
 /** Turns in time order, with the pauses between them and their bookmarks marked. */
-export function buildTimeline({segments, pauses = [], notes = []}) {
+export function buildTimeline({segments = [], pauses = [], notes = []}) {
   const marked = new Set(
     notes
       .filter(({atSec}) => atSec !== null)

@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
 
 export const styles = StyleSheet.create({
-  card: {flexDirection: 'row', alignItems: 'center', gap: 10, marginBottom: 10},
+  card: {flexDirection: 'row', alignItems: 'center', gap: 10, marginTop: 10},
   words: {flex: 1},
 });
