@@ -1,4 +1,5 @@
 import {randomInt} from 'node:crypto';
+import {once} from 'node:events';
 import {Dialog} from './dialog.js';
 import {Leg} from './leg.js';
 import {lists} from './message.js';
@@ -115,10 +116,11 @@ export class IncomingLeg extends Leg {
     if (!this.ended) {
       this.#stopRepeatingRing?.();
       this.session = this.#early;
-      await this.session.accept(this.#invite, {
-        sdp: this.#sdp,
-        headers: this.#routeHeader,
-      });
+      const content = {sdp: this.#sdp, headers: this.#routeHeader};
+      await Promise.race([
+        once(this, 'ended'),
+        this.session.accept(this.#invite, content),
+      ]);
     }
   }
 

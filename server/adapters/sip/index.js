@@ -5,8 +5,6 @@ import {refusesCredentials, startRegistration} from './registration.js';
 import {within} from './timers.js';
 import {openUserAgent} from './userAgent.js';
 
-export {parseTrunkUrl} from './trunkUrl.js';
-
 const CHECK_MS = 4000;
 
 function sendOptions(agent) {

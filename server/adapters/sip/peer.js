@@ -60,7 +60,7 @@ const keyOf = ({address, port}) => `${address}:${port}`;
 
 /** The one party that we exchange SIP with: where it is, and what counts as it. */
 export async function findPeer({url, extraSources = [], listenHost, log}) {
-  const {credentials, ...location} = parseTrunkUrl(url);
+  const {credentials, domain, location} = parseTrunkUrl(url);
   const extra = parseSources(extraSources);
   const seenAt = new Map();
   const failedAt = new Map();
@@ -97,7 +97,7 @@ export async function findPeer({url, extraSources = [], listenHost, log}) {
   return {
     ...location,
     credentials,
-    domain: [location.host, location.port].filter(Boolean).join(':'),
+    domain,
 
     get localAddress() {
       return localAddress;

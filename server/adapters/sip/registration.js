@@ -17,11 +17,19 @@ export const refusesCredentials = ({status}) =>
 
 function grantedSec({headers, request}) {
   const addressOf = uri => /sip:[^;>]*/.exec(uri)?.[0];
-  const binding = headers.contact?.find(
+  const bindings = headers.contact ?? [];
+  const ours = bindings.filter(
     ({uri}) => addressOf(uri) === addressOf(request.headers.contact),
   );
-  const granted = Number(binding?.params.expires ?? headers.expires);
-  return Math.min(granted >= 1 ? granted : Infinity, request.headers.expires);
+  // NAT or a proxy may have rewritten our address. Then the shortest is safe.
+  const granted = (ours.length ? ours : bindings)
+    .map(({params}) => Number(params.expires))
+    .filter(seconds => seconds >= 1);
+  const stated = headers.expires >= 1 ? [Number(headers.expires)] : [];
+  return Math.min(
+    request.headers.expires,
+    ...(granted.length ? granted : stated),
+  );
 }
 
 /** Keeps our address registered with the trunk (RFC 3261, section 10). */

@@ -139,7 +139,7 @@ export async function openUserAgent({listen, publicIp, log}) {
 
     // A trunk finds an account by its own domain, and otherwise knows us by address.
     ownUri: user =>
-      `sip:${escapeUser(user)}@${peer.credentials ? peer.host : sentBy()}`,
+      `sip:${escapeUser(user)}@${peer.credentials ? peer.domain.split(':')[0] : sentBy()}`,
 
     contact(hop) {
       const user = escapeUser(peer.credentials?.user ?? 'saidso');

@@ -13,23 +13,19 @@ const PROBLEMS = {
   ETLS: 'offers no working TLS, so nothing was sent to it',
 };
 
-/**
- * Sends e-mail. Messages hold sign-in codes, so TLS is required towards any
- * other machine unless the address says `?tls=off`.
- *
- * @returns {Promise<import('../../src/ports/mail.js').Mail>}
- */
+/** Neither password nor sign-in code leaves this machine in the clear, unless the address says `?tls=off`. */
+export const requiresTls = (host, choice) =>
+  choice ? choice !== 'off' : !LOOPBACK.test(host);
+
+/** @returns {Promise<import('../../src/ports/mail.js').Mail>} */
 export async function openSmtp({url, from}) {
   const {host, port, secure, user, password, ca, options} =
     await readServiceUrl(url, PORTS);
-  const usesTls = options.has('tls')
-    ? options.get('tls') !== 'off'
-    : Boolean(ca) || !LOOPBACK.test(host);
   const transport = createTransport({
     host,
     port,
     secure: secure || port === PORTS['smtps:'],
-    requireTLS: usesTls,
+    requireTLS: requiresTls(host, options.get('tls')),
     ignoreTLS: options.get('tls') === 'off',
     tls: {ca},
     auth: user ? {user, pass: password} : undefined,
