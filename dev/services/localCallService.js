@@ -1,4 +1,3 @@
-import uuid from 'react-native-uuid';
 import {Refusal} from '#contract';
 import {offline} from '../../packages/calls/failures.js';
 
@@ -10,7 +9,7 @@ import {offline} from '../../packages/calls/failures.js';
  * @returns {import('../../src/services/CallService.js').CallService}
  */
 export function createLocalCallService({stepMs = 700, ringMs = 30000} = {}) {
-  const clientId = uuid.v4();
+  const clientId = crypto.randomUUID();
   const listeners = new Set();
   let connected = false;
   let call = null;
@@ -42,7 +41,7 @@ export function createLocalCallService({stepMs = 700, ringMs = 30000} = {}) {
       throw new Refusal('on_a_call');
     }
     call = {
-      id: uuid.v4(),
+      id: crypto.randomUUID(),
       clientId: null,
       earlyMedia: false,
       recording: 'off',

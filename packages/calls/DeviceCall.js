@@ -102,12 +102,13 @@ export class DeviceCall {
   }
 
   /** Repeats on a new socket whatever the old one may have swallowed. */
-  resume() {
+  resume(runningCallId) {
     this.link?.noteNewSocket();
     Object.values(this.standingOrders).forEach(order => this.send(order));
     if (this.request?.sent) {
       this.request.outlivedSocket = true;
-      if (this.snapshot) {
+      // A running call with no snapshot yet is the dial, which did arrive.
+      if (this.snapshot || !runningCallId) {
         this.connection.send(this.request.sent);
       }
     }

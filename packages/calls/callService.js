@@ -122,10 +122,8 @@ export function createCallService({
     forgetFarewells(id => id !== callId);
     if (call?.snapshot && call.snapshot.id !== callId) {
       end({endReason: isRinging() ? 'missed' : 'lost'});
-    } else if (call?.request?.sent && !callId) {
-      call.refuse(offline());
     } else {
-      call?.resume();
+      call?.resume(callId);
     }
     setConnected(true);
   }

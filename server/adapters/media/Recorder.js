@@ -26,12 +26,13 @@ export class Recorder {
 
   /** @param {'them' | 'me'} side */
   add(side, frame, now) {
-    if (this.#paused) {
+    const clock = this.#clocks[side];
+    // Words from a pause may arrive after it.
+    if (clock.isBefore(frame, this.#resumedAt)) {
       return;
     }
-    const earliest = Math.max(this.#written, this.#resumedAt);
-    const at = this.#clocks[side].place(frame, now - this.#startedAt, earliest);
-    if (at !== null) {
+    const at = clock.place(frame, now - this.#startedAt, this.#written);
+    if (at !== null && !this.#paused) {
       this.#place(TRACKS[side], at, frame.audio);
       this.#end = Math.max(this.#end, at + frame.audio.length);
     }

@@ -55,6 +55,10 @@ export class TrackClock {
     return at;
   }
 
+  isBefore({run, offset}, sample) {
+    return run === this.#run && offset + this.#shift < sample;
+  }
+
   #anchor(shift, now) {
     this.#shift = shift;
     this.#drift = 0;

@@ -38,9 +38,9 @@ const STATIC_FORMATS = Object.values(CODECS).map(codec => [
 const isPort = port => Number.isInteger(port) && port > 0 && port < 65536;
 
 function formatsOf(media) {
-  return sdpTransform
-    .parsePayloads(String(media.payloads).trim().replace(/\s+/g, ' '))
-    .filter(type => Number.isInteger(type) && type >= 0 && type < 128)
+  return (String(media.payloads).match(/\b\d+\b/g) ?? [])
+    .map(Number)
+    .filter(type => type < 128)
     .map(type => {
       const map = media.rtp.find(({payload}) => payload === type);
       const name = map

@@ -2,8 +2,10 @@ import {readFile} from 'node:fs/promises';
 import {AudioSampleSink, BufferSource, Input, WAVE} from 'mediabunny';
 import {SAMPLE_RATE} from '../../src/ports/spool.js';
 
+const lengthOf = pieces => pieces.reduce((sum, {length}) => sum + length, 0);
+
 function toPcm(pieces) {
-  const pcm = new Int16Array(pieces.reduce((sum, {length}) => sum + length, 0));
+  const pcm = new Int16Array(lengthOf(pieces));
   let index = 0;
   for (const piece of pieces) {
     for (const value of piece) {
@@ -16,21 +18,21 @@ function toPcm(pieces) {
   return pcm;
 }
 
-/** Turns successive Float32Arrays at `sampleRate` into one Int16Array at 8 kHz. */
-export async function toCallAudio(pieces, sampleRate) {
+async function toCallAudio(pieces, sampleRate) {
   if (sampleRate === SAMPLE_RATE) {
     return toPcm(pieces);
   }
   // Unlike mediabunny's resampler, this one filters out what would alias.
-  const {default: sherpa} = await import('sherpa-onnx-node');
-  const resampler = new sherpa.LinearResampler(sampleRate, SAMPLE_RATE);
-  return toPcm(
-    pieces.map((piece, index) =>
-      index < pieces.length - 1
-        ? resampler.resample(piece)
-        : resampler.flush(piece),
-    ),
-  );
+  const {default: libsamplerate} =
+    await import('@alexanderolsen/libsamplerate-js');
+  const resampler = await libsamplerate.create(1, sampleRate, SAMPLE_RATE, {
+    converterType: libsamplerate.ConverterType.SRC_SINC_MEDIUM_QUALITY,
+  });
+  // Silence pushes the last samples out of the filter.
+  const padded = [...pieces, new Float32Array(sampleRate)];
+  const pcm = toPcm(padded.map(piece => resampler.full(piece)));
+  resampler.destroy();
+  return pcm.slice(0, (lengthOf(pieces) * SAMPLE_RATE) / sampleRate);
 }
 
 async function decode(input) {

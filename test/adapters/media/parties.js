@@ -1,4 +1,5 @@
 import {once} from 'node:events';
+import fc from 'fast-check';
 import {
   createVoice,
   everyPacket,
@@ -113,3 +114,18 @@ export async function appOffer() {
   audio.close();
   return offer;
 }
+
+const edit = fc.tuple(
+  fc.nat(),
+  fc.nat(8),
+  fc.oneof(fc.string(), fc.constantFrom('', ' ', '\r\n', '0', '99999', '\0')),
+);
+
+/** Generates the text with a few stretches replaced. */
+export const damaged = text =>
+  fc.array(edit, {minLength: 1, maxLength: 3}).map(edits =>
+    edits.reduce((result, [position, length, insert]) => {
+      const at = position % result.length;
+      return result.slice(0, at) + insert + result.slice(at + length);
+    }, text),
+  );
