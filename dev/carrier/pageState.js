@@ -37,7 +37,7 @@ const describeMessage = ({to, subject, text, at}) => ({
   to: subject === undefined ? formatNumber(to) : to,
   text,
   at,
-  code: /code/i.test(text) ? /(?<!\S)\d{6}\b/.exec(text)?.[0] : undefined,
+  code: /(?<!\S)\d{6}\b/.exec(text)?.[0],
 });
 
 /** All that the page shows, newest first. `number` is the visitor's own. */

@@ -15,7 +15,7 @@ const MODULE_FOLDERS = ['/usr', '/usr/local', '/opt/homebrew'].map(prefix =>
 // baresip hangs up when its file ends.
 const TRAILING_SILENCE_SEC = 240;
 
-const configuration = ({folder, port, controlPort}) => `
+const configuration = ({folder, port, controlPort, tls}) => `
 sip_listen ${HOST}:${port}
 net_interface ${HOST}
 dns_server ${HOST}:${controlPort}
@@ -32,6 +32,7 @@ audio_source aufile,${join(folder, 'speech.wav')}
 audio_player aubridge,speaker
 audio_alert aubridge,bell
 snd_path ${folder}
+${tls ? `sip_certificate ${join(folder, 'tls.pem')}` : ''}
 `;
 
 const userOf = uri => decodeURIComponent(/sip:([^@]*)@/.exec(uri)[1]);
@@ -66,13 +67,15 @@ async function openControl(port) {
 
 /**
  * baresip as the phone `number` and the trunk in one. It answers by itself,
- * and on each call says `say` (PCM or a WAV's path) after `afterSec`.
+ * and on each call says `say` (PCM or a WAV's path) after `afterSec`. With
+ * `tls`, a `{key, cert}`, it also listens at `tlsUrl`.
  */
 export async function startBaresip({
   number,
   say = silence(0),
   afterSec = 0,
   codec = 'PCMU',
+  tls,
 }) {
   const folder = scratchFolder();
   const [port, controlPort] = [await freePort(), await freePort()];
@@ -82,8 +85,11 @@ export async function startBaresip({
   ]);
   await writeFile(
     join(folder, 'config'),
-    configuration({folder, port, controlPort}),
+    configuration({folder, port, controlPort, tls}),
   );
+  if (tls) {
+    await writeFile(join(folder, 'tls.pem'), `${tls.cert}\n${tls.key}`);
+  }
   await writeFile(
     join(folder, 'accounts'),
     `<sip:${number}@${HOST}:${port}>;regint=0;answermode=auto;audio_codecs=${codec}\n`,
@@ -137,8 +143,9 @@ export async function startBaresip({
   return {
     trunkUrl: `sip:${HOST}:${port}`,
     address: {host: HOST, port},
-    dial: (to, server) =>
-      send('dial', `sip:${to}@${server.host}:${server.port}`),
+    tlsUrl: `sip:${HOST}:${port + 1};transport=tls`,
+    dial: (to, {host, port: serverPort, transport = 'udp'}) =>
+      send('dial', `sip:${to}@${host}:${serverPort};transport=${transport}`),
     connected,
     close: program.stop,
   };

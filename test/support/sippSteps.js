@@ -150,9 +150,8 @@ export const callee = {
 };
 
 /** Waits for a request and fails the call unless its digest is right. */
-export const expectSigned = (method, {user, password}, options) => [
-  expect(method, {
-    ...options,
+export const expectSigned = (expectRequest, {user, password}) => [
+  expectRequest({
     actions: [
       `<verifyauth assign_to="signed" username="${user}" password="${password}"/>`,
     ],

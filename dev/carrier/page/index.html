@@ -100,7 +100,7 @@
 
         <section class="card" aria-labelledby="habits-title">
           <h2 id="habits-title">How this phone behaves</h2>
-          <div class="pair">
+          <div class="stack">
             <label
               >It says
               <select id="sample"></select

@@ -111,6 +111,27 @@ main {
   color: #000;
 }
 
+/* Finished steps shrink, to keep the next one's button in view on a laptop. */
+.steps .step.done {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 4px 12px;
+  padding-block: 12px;
+}
+.done > p {
+  order: 1;
+  width: 100%;
+}
+.done .well {
+  padding: 0;
+  background: none;
+}
+.done .code {
+  font-size: 1.625rem;
+}
+
 .badge {
   padding: 4px 12px;
   border-radius: 999px;

@@ -21,8 +21,8 @@ function showSignIn({appUrl, suggested, you}, current) {
   setText(
     byId('sign-in-hint'),
     current < 2
-      ? 'Use any US or Canadian number, or this fictional one. No real text is sent.'
-      : `You have an account as ${you.label}.`,
+      ? 'Use this fictional number, or any other from the US or Canada.'
+      : `Your number is ${you.label}.`,
   );
   setText(byId('suggested'), suggested.label);
   byId('suggestion').hidden = current > 1;
