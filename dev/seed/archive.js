@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {rm} from 'node:fs/promises';
 import {join} from 'node:path';
+import {setImmediate as nextTick} from 'node:timers/promises';
 import {sql} from 'kysely';
 import {keysOf, shelfOf} from '../../server/src/recordings/search/keys.js';
 import {packWaveform} from '../../server/src/recordings/shapes.js';
@@ -36,7 +37,7 @@ export const SEEDED_NUMBERS = Array.from(
 );
 
 // One JSON parameter loads several times faster than a parameter per value.
-function insertAll(db, table, rows) {
+function insertion(table, rows) {
   const names = Object.keys(rows[0]);
   const columns = names.map(name =>
     name.replace(/[A-Z]/g, '_$&').toLowerCase(),
@@ -52,7 +53,18 @@ function insertAll(db, table, rows) {
   return sql`
     insert into ${sql.table(table)} (${list})
     select ${list} from json_populate_recordset(null::${sql.table(table)}, ${json}::text::json)
-  `.execute(db);
+  `;
+}
+
+function insertAll(db, calls) {
+  const parts = Object.keys(calls[0])
+    .map(table => [table, calls.flatMap(call => call[table])])
+    .filter(([, rows]) => rows.length > 0)
+    .map(
+      ([table, rows]) =>
+        sql`${sql.id(`${table}Added`)} as (${insertion(table, rows)})`,
+    );
+  return sql`with ${sql.join(parts)} select`.execute(db);
 }
 
 async function encodeSample({encoder, clock, settings}) {
@@ -136,6 +148,7 @@ export async function seedArchive(server, userId, {count, ownFiles = 20}) {
   }
 
   const now = clock.now();
+  let inserting;
   for (let left = count; left > 0; left -= RECORDINGS_AT_ONCE) {
     const calls = Array.from(
       {length: Math.min(left, RECORDINGS_AT_ONCE)},
@@ -153,13 +166,12 @@ export async function seedArchive(server, userId, {count, ownFiles = 20}) {
         });
       },
     );
-    for (const table of Object.keys(calls[0])) {
-      const rows = calls.flatMap(call => call[table]);
-      if (rows.length > 0) {
-        await insertAll(db, table, rows);
-      }
-    }
+    // The next rows are made up while the database takes these.
+    await inserting;
+    inserting = insertAll(db, calls);
+    await nextTick();
   }
+  await inserting;
   await rm(sample.path);
   await sql`vacuum analyze recordings, recording_tags`.execute(db);
   return {tags};

@@ -33,7 +33,8 @@ const locateWords = text =>
     .filter(({word}) => word);
 
 /** The words of a text as a search compares them. Symbols such as % count as words. */
-export const wordsOf = text => locateWords(text).map(({word}) => word);
+export const wordsOf = text =>
+  (text.match(WORD) ?? []).map(comparedForm).filter(Boolean);
 
 function digitsOf(query) {
   const text = query.normalize('NFKC');

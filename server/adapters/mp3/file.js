@@ -29,28 +29,30 @@ export async function createMp3File({path, recordedAt}) {
   const levelThem = createLeveller();
   const levelMe = createLeveller();
   const waveform = createWaveform();
-  const tag = dateTag(recordedAt);
   const descriptor = openSync(path, 'w', 0o600);
-  let audioBytes = 0;
+  const written = {audioBytes: 0, samples: 0};
+  const heading = () =>
+    Buffer.concat([dateTag(recordedAt), seekHeader(written)]);
 
   function append(frames) {
-    if (audioBytes === 0 && frames.length > 0) {
-      appendFileSync(descriptor, Buffer.concat([tag, seekHeader(0)]));
+    if (written.audioBytes === 0 && frames.length > 0) {
+      appendFileSync(descriptor, heading());
     }
     appendFileSync(descriptor, frames);
-    audioBytes += frames.length;
+    written.audioBytes += frames.length;
   }
 
   return {
     write(block) {
       const voices = {them: levelThem(block.them), me: levelMe(block.me)};
       waveform.add(voices);
+      written.samples += (block.them.length * MP3_SAMPLE_RATE) / SAMPLE_RATE;
       append(encoder.encode(blend({...voices, prompts: block.prompts})));
     },
 
     async finish() {
       append(encoder.finalize());
-      const head = Buffer.concat([tag, seekHeader(audioBytes)]);
+      const head = heading();
       writeSync(descriptor, head, {position: 0});
       const hash = createHash('sha256');
       for await (const bytes of createReadStream(path, {
@@ -59,7 +61,7 @@ export async function createMp3File({path, recordedAt}) {
         hash.update(bytes);
       }
       return {
-        sizeBytes: head.length + audioBytes,
+        sizeBytes: head.length + written.audioBytes,
         sha256: hash.digest('hex'),
         waveform: waveform.levels(),
       };

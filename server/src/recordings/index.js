@@ -19,6 +19,7 @@ export function createRecordings(context) {
   const sweeper = createSweeper(context, {
     spools: processing.resume,
     timeOuts: processing.timeOut,
+    transcripts: queue.giveUpOnOldest,
     files: files.removeDue,
     exports: zipExports.removeExpired,
   });

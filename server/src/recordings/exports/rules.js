@@ -58,7 +58,7 @@ const INDEX_COLUMNS = {
 
 // What a spreadsheet would run as a formula, or turn into a number or a date.
 const NOT_READ_AS_TEXT =
-  /^\s*[=+\-@＝＋－＠]|^[\d\s.,:/%$()e+-]*\d[\s%)]*$|^(true|false)$/i;
+  /^\s*[=+\-@＝＋－＠]|^\(?[\s$.]*\d[\d\s.,:/%e+-]*\)?$|^(true|false)$/i;
 
 const csvLine = cells =>
   stringify([cells], {

@@ -41,10 +41,10 @@ export function createTranscriptionQueue(context) {
     });
     for await (const {hasPreview} of steps) {
       if (hasPreview && clock.steadyMs() > untilMs) {
-        break;
+        await enqueue(REMAINDERS, id);
+        return;
       }
     }
-    await enqueue(REMAINDERS, id);
   }
 
   const workOn = queue =>
@@ -110,13 +110,12 @@ export function createTranscriptionQueue(context) {
       apps.announceChange(userId, 'transcript', id);
     },
 
+    giveUpOnOldest: () => db.transaction().execute(giveUpOnOldest),
+
     async start() {
       await jobs.define(OPENINGS, JOB_OPTIONS);
       await jobs.define(REMAINDERS, JOB_OPTIONS);
-      await jobs.repeat('review-transcripts', '43 * * * *', async () => {
-        await db.transaction().execute(giveUpOnOldest);
-        await enqueueAllWaiting();
-      });
+      await jobs.repeat('review-transcripts', '43 * * * *', enqueueAllWaiting);
       speech.onStatus(workOnceReady);
       workOnceReady();
     },

@@ -7,10 +7,13 @@ import {findSegments, refreshPreview, SEGMENT_COLUMNS} from './queries.js';
 export function transcriptRoutes({db, apps}) {
   return {
     async readTranscript({userId, params: {id}}) {
-      const {state} = await keptOf(db, userId)
-        .select('transcriptState as state')
+      const row = await keptOf(db, userId)
+        .select(['state', 'transcriptState'])
         .where('id', '=', id)
         .executeTakeFirstOrThrow(notFound);
+      const isStuck =
+        row.state === 'failed' && row.transcriptState === 'working';
+      const state = isStuck ? 'unavailable' : row.transcriptState;
       const segments = await findSegments(db, id);
       return {complete: state === 'complete', state, segments};
     },

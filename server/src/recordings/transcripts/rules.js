@@ -46,7 +46,11 @@ export async function* unheardAudio(audio, {startSec, heardSec}) {
         .slice(from)
         .fill(0, 0, Math.max(0, indexOf(heardSec[side]) - from));
     if (from < block.them.length) {
-      yield {them: unheard('them'), me: unheard('me')};
+      yield {
+        them: unheard('them'),
+        me: unheard('me'),
+        prompts: block.prompts.slice(from),
+      };
     }
     position += block.them.length;
   }

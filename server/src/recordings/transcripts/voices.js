@@ -1,21 +1,35 @@
-// The MP3 blends the two sides, so workers get their own file: 8 kHz, 16-bit
-// little-endian samples, theirs and the user's in turn, gzipped.
+// The MP3 blends the two sides, so workers get their own file: the spool's
+// three tracks as interleaved 16-bit little-endian samples at 8 kHz, gzipped.
 import {createWriteStream} from 'node:fs';
 import {pipeline as pipe} from 'node:stream';
 import {pipeline} from 'node:stream/promises';
 import {createGunzip, createGzip} from 'node:zlib';
 
-const PAIR_BYTES = 4;
+const TRACKS = ['them', 'me', 'prompts'];
+const SAMPLE_BYTES = 2;
+const FRAME_BYTES = TRACKS.length * SAMPLE_BYTES;
+
+const offsetOf = (frame, track) => frame * FRAME_BYTES + track * SAMPLE_BYTES;
 
 async function* interleave(audio) {
-  for await (const {them, me} of audio) {
-    const pairs = new Int16Array(them.length * 2);
-    for (let index = 0; index < them.length; index += 1) {
-      pairs[2 * index] = them[index];
-      pairs[2 * index + 1] = me[index];
-    }
-    yield Buffer.from(pairs.buffer);
+  for await (const block of audio) {
+    const bytes = Buffer.alloc(block.them.length * FRAME_BYTES);
+    TRACKS.forEach((name, track) => {
+      const samples = block[name];
+      for (let frame = 0; frame < samples.length; frame += 1) {
+        bytes.writeInt16LE(samples[frame], offsetOf(frame, track));
+      }
+    });
+    yield bytes;
   }
+}
+
+function trackOf(bytes, track) {
+  const samples = new Int16Array(Math.floor(bytes.length / FRAME_BYTES));
+  for (let frame = 0; frame < samples.length; frame += 1) {
+    samples[frame] = bytes.readInt16LE(offsetOf(frame, track));
+  }
+  return samples;
 }
 
 export const writeVoices = (audio, path) =>
@@ -32,16 +46,13 @@ export async function* readVoices(storage, key) {
     createGunzip({chunkSize: 65536}),
     () => {},
   );
-  let bytes = Buffer.alloc(0);
+  let rest = Buffer.alloc(0);
   for await (const chunk of chunks) {
-    bytes = Buffer.concat([bytes, chunk]);
-    const length = Math.floor(bytes.length / PAIR_BYTES);
-    const voices = {them: new Int16Array(length), me: new Int16Array(length)};
-    for (let index = 0; index < length; index += 1) {
-      voices.them[index] = bytes.readInt16LE(index * PAIR_BYTES);
-      voices.me[index] = bytes.readInt16LE(index * PAIR_BYTES + 2);
-    }
-    bytes = bytes.subarray(length * PAIR_BYTES);
-    yield voices;
+    const bytes = Buffer.concat([rest, chunk]);
+    const block = Object.fromEntries(
+      TRACKS.map((name, track) => [name, trackOf(bytes, track)]),
+    );
+    rest = bytes.subarray(block.them.length * FRAME_BYTES);
+    yield block;
   }
 }
