@@ -1,0 +1,36 @@
+import {useMutation} from '@tanstack/react-query';
+import Contacts from 'react-native-contacts';
+import {useAddressBook} from '../../../../hooks/useAddressBook';
+import {useToast} from '../../../../hooks/useToast';
+import {Row, Spinner} from '../../../common';
+
+const counted = count => `${count} ${count === 1 ? 'contact' : 'contacts'}`;
+
+/** For browsers, which have no address book of their own. */
+export function ContactsRow() {
+  const {count, refresh} = useAddressBook();
+  const {showToast, showError} = useToast();
+  const importing = useMutation({
+    networkMode: 'always',
+    async mutationFn(file) {
+      await Contacts.importFile(file);
+      return (await refresh()).data.count;
+    },
+    onSuccess: total => showToast(`${counted(total)} imported`),
+    onError: showError,
+  });
+
+  return (
+    <Row
+      icon="account-multiple-plus-outline"
+      title={count > 0 ? 'Replace contacts' : 'Import contacts'}
+      detail={
+        count > 0
+          ? `${counted(count)}, kept in this browser only`
+          : 'From a vCard (.vcf) file. Names stay in this browser.'
+      }
+      trailing={importing.isPending ? <Spinner /> : undefined}
+      onPress={() => Contacts.chooseFile(importing.mutate)}
+    />
+  );
+}
