@@ -19,6 +19,8 @@ export const colors = {
   peach: '#FFD5A9',
   peachShade: '#D9B58F',
   clear: 'transparent',
+  halo: 'rgba(255, 213, 169, 0.1)',
+  answer: '#5FD68A',
   scrim: 'rgba(0, 0, 0, 0.65)',
   button: '#FC6C14',
   buttonRim: '#A84D0C',
@@ -40,7 +42,13 @@ export const glow = {
 
 export const space = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 export const radius = {sm: 8, md: 12, lg: 16, xl: 24, pill: 999};
-export const sizes = {target: 44, field: 48, button: 56, column: 560};
+export const sizes = {
+  target: 44,
+  field: 48,
+  button: 56,
+  column: 560,
+  tallScreen: 740,
+};
 
 export const fonts = {
   regular: 'Inter-Regular',

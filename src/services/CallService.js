@@ -46,6 +46,7 @@
  * @property {boolean} muted
  * @property {boolean} speaker
  * @property {boolean} hasSpeaker Whether there is a second audio output to switch to.
+ * @property {boolean} [bluetooth] Whether a Bluetooth device carries the audio.
  * @property {boolean} reconnecting
  */
 export const CALL_SERVICE = [

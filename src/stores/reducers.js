@@ -1,3 +1,4 @@
+import call from './slices/call';
 import downloads from './slices/downloads';
 import forwarding from './slices/forwarding';
 import owner from './slices/owner';
@@ -15,6 +16,7 @@ export const SLICES = {
   owner: {reducer: owner, persist: true, survivesExpiry: true},
   preferences: {reducer: preferences, persist: true, survivesExpiry: true},
   forwarding: {reducer: forwarding, persist: true, survivesExpiry: true},
+  call: {reducer: call},
   player: {reducer: player},
   downloads: {reducer: downloads, persist: true},
   tagEdits: {reducer: tagEdits, persist: true, survivesExpiry: true},

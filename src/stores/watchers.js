@@ -4,6 +4,7 @@ import {keepOpened} from '../offline/keepOpened';
 import {syncTagEdits} from '../offline/syncTagEdits';
 import {drivePlayer} from '../player/drivePlayer';
 import {reportDevice} from './deviceReports';
+import {keepConnected} from './liveConnection';
 import {resendReceipts} from './resendReceipts';
 import {reportDialledState} from './slices/forwarding/report';
 
@@ -13,6 +14,7 @@ import {reportDialledState} from './slices/forwarding/report';
  * a function that stops it.
  */
 export const WATCHERS = [
+  keepConnected,
   drivePlayer,
   keepOpened,
   keepDownloads,

@@ -1,0 +1,41 @@
+import {useWindowDimensions, View} from 'react-native';
+import {formatNumber} from '#contract';
+import {sizes} from '../../../../constants/theme';
+import {useAnnouncement} from '../../../../hooks/useAnnouncement';
+import {useCallClock} from '../../../../hooks/useCallClock';
+import {alertsFor, statusOf} from '../../../../utils/callWords';
+import {AppText, Banner} from '../../../common';
+import {styles} from './style';
+
+/** Who is on the line, for how long, and anything that has gone wrong. */
+export function CallStatus({call, name}) {
+  const short = useWindowDimensions().height < sizes.tallScreen;
+  const elapsedSec = useCallClock(call);
+  const alerts = call.phase === 'ended' ? [] : alertsFor(call, elapsedSec);
+  const number = formatNumber(call.remoteE164);
+  useAnnouncement(alerts[0]?.title);
+
+  return (
+    <View style={styles.status}>
+      <AppText
+        heading
+        center
+        aria-level={1}
+        variant={short ? 'title' : 'display'}
+        numberOfLines={2}>
+        {name ?? number}
+      </AppText>
+      {name && !call.connectedAt && (
+        <AppText center tone="highlight">
+          {number}
+        </AppText>
+      )}
+      <AppText center variant="lead" weight="regular" style={styles.clock}>
+        {statusOf(call, elapsedSec)}
+      </AppText>
+      {alerts.map(alert => (
+        <Banner key={alert.title} {...alert} />
+      ))}
+    </View>
+  );
+}

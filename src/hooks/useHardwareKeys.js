@@ -1,0 +1,2 @@
+/** A phone has only the keypad on its screen. */
+export function useHardwareKeys() {}
