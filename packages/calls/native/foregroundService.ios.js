@@ -1,0 +1,2 @@
+/** iOS keeps an app running during a call, and at no other time. */
+export const createForegroundService = () => ({update() {}, insist() {}});
