@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import '@shopify/flash-list/jestSetup';
+import {configure} from '@testing-library/react-native/pure';
+import './native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// The limit only ends a failing test.
+configure({asyncUtilTimeout: 30000});
+
+// react-native-webrtc logs each of its steps.
+jest.spyOn(console, 'log').mockImplementation(() => {});
+
+beforeEach(async () => {
+  // A real server answers when it will, so updates cannot be wrapped in act().
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+  await AsyncStorage.clear();
+});
