@@ -7,6 +7,7 @@ import {
 import {fetchToFile} from '../files/disk';
 import {exportPath, shareFile} from '../files/exports';
 import {countOf} from '../utils/archive/wording';
+import {deviceTimeZone} from '../utils/device';
 import {useAddressBook} from './useAddressBook';
 import {useSheet} from './useSheet';
 import {useToast} from './useToast';
@@ -42,7 +43,7 @@ export function useZipExport() {
     const {url, fileName, approximateBytes} = await prepareExport({
       recordingIds: scope.recordings?.map(({id}) => id),
       tagId: scope.tagId,
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      timeZone: deviceTimeZone(),
       names: namesIn(await findCalls(scope, signal)),
     });
     const path = await exportPath(fileName);

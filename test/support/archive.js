@@ -1,10 +1,16 @@
+import assert from 'node:assert/strict';
 import {readFile} from 'node:fs/promises';
+import {after, afterEach} from 'node:test';
 import {seedRecording} from '../../dev/seed/recordings.js';
+import {launchBrowser} from './browser.js';
 import {eventually} from './eventually.js';
 
 export const button = (scope, name) =>
   scope.getByRole('button', {name, exact: true});
 export const tab = (page, name) => page.getByRole('tab', {name, exact: true});
+/** A row, turn or note, by some of its words. */
+export const row = (scope, words) =>
+  scope.getByRole('button').filter({hasText: words});
 export const shown = (scope, text) =>
   scope.getByText(text, {exact: true}).filter({visible: true});
 
@@ -46,22 +52,40 @@ export async function importContacts(page, contacts) {
   await button(page, 'Back').click();
 }
 
-/** Opens Home for a new account that has made `calls` and knows `contacts`. */
-export async function openArchive(
-  {server, browser},
-  {calls = [], contacts, ...options} = {},
-) {
-  const account = await server.signIn();
-  const ids = [];
-  for (const call of calls) {
-    ids.push((await seedRecording(server, account.user.id, call)).id);
+/** A browser for the tests of one file, each of which fails on an uncaught error. */
+export async function browseArchives(starting) {
+  const [server, browser] = await Promise.all([starting, launchBrowser()]);
+  const pages = [];
+  afterEach(async () => {
+    const used = pages.splice(0);
+    await Promise.all(used.map(page => page.context().close()));
+    assert.deepEqual(
+      used.flatMap(page => page.faults),
+      [],
+    );
+  });
+  after(async () => {
+    await browser.close();
+    await server.close();
+  });
+
+  /** Opens Home for an account that has made `calls` and knows `contacts`. */
+  async function openArchive({calls = [], contacts, ...options} = {}) {
+    const account = options.account ?? (await server.signIn());
+    const ids = [];
+    for (const call of calls) {
+      ids.push((await seedRecording(server, account.user.id, call)).id);
+    }
+    const page = await browser.open(server.url, {...options, account});
+    pages.push(page);
+    await tab(page, 'Recent').waitFor();
+    if (contacts) {
+      await importContacts(page, contacts);
+    }
+    return {page, account, api: account.api, ids};
   }
-  const page = await browser.open(server.url, {account, ...options});
-  await tab(page, 'Recent').waitFor();
-  if (contacts) {
-    await importContacts(page, contacts);
-  }
-  return {page, account, ids};
+
+  return {server, openArchive};
 }
 
 /** Resolves with the file that the browser saves because of `act`. */
@@ -86,7 +110,7 @@ export async function restartOffline(page, kept) {
 
 /** What the page's audio element is doing. */
 export const sound = page =>
-  page.locator('audio:not([autoplay])').evaluate(audio => ({
+  page.locator('#player').evaluate(audio => ({
     playing: !audio.paused && audio.readyState > audio.HAVE_CURRENT_DATA,
     atSec: audio.currentTime,
     rate: audio.playbackRate,

@@ -64,11 +64,6 @@ export default {
     await writeStream(to, file.stream());
   },
 
-  async moveFile(from, to) {
-    const {folder, name} = await locate(to);
-    await (await openFile(from)).move(folder, name);
-  },
-
   downloadFile(options) {
     const jobId = ++lastJobId;
     const stopper = new AbortController();

@@ -46,7 +46,7 @@ const REMOTE_EVENTS = {
   [Capability.JumpBackward]: Event.RemoteJumpBackward,
 };
 
-const audio = document.createElement('audio');
+const audio = Object.assign(document.createElement('audio'), {id: 'player'});
 const events = new EventTarget();
 
 const emit = (type, detail) =>

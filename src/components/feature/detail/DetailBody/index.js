@@ -13,8 +13,10 @@ import {Summary} from '../Summary';
 import {PANES} from './panes';
 import {styles} from './style';
 
-// From this height the player stays in place and only the pane scrolls.
-const ROOMY_HEIGHT = 740;
+// With this much of the window left over, the player stays and only the pane scrolls.
+const ROOM_TO_PIN = 420;
+const USUAL_PLAYER_END = 300;
+const CONTROLS_HEIGHT = 70;
 const NO_AUDIO = {
   processing: {
     icon: 'timer-sand',
@@ -34,10 +36,10 @@ const idOf = ({id}) => id;
 const typeOf = item => (item.paused ? 'pause' : 'entry');
 
 export function DetailBody({recording, detail, transcript, openAtSec}) {
-  const {height, fontScale} = useWindowDimensions();
-  const pinned = height / fontScale >= ROOMY_HEIGHT;
+  const {height} = useWindowDimensions();
   const [paneName, setPaneName] = useState(PANES[0].value);
-  const [playerEnd, setPlayerEnd] = useState(Infinity);
+  const [playerEnd, setPlayerEnd] = useState(USUAL_PLAYER_END);
+  const pinned = height - playerEnd >= ROOM_TO_PIN;
   const [pastPlayer, setPastPlayer] = useState(false);
   const elsewhere = usePlayStatus(recording.id) === 'idle';
   const {writeNote} = useNotes(recording.id);
@@ -109,7 +111,10 @@ export function DetailBody({recording, detail, transcript, openAtSec}) {
           maintainVisibleContentPosition={KEEP_NO_POSITION}
           onLoad={onLoad}
           onScroll={({nativeEvent}) =>
-            setPastPlayer(!pinned && nativeEvent.contentOffset.y > playerEnd)
+            setPastPlayer(
+              !pinned &&
+                nativeEvent.contentOffset.y > playerEnd - CONTROLS_HEIGHT,
+            )
           }
           contentContainerStyle={pinned ? undefined : styles.scrolling}
           ListHeaderComponent={

@@ -1,4 +1,4 @@
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {formatNumber} from '#contract';
 import {useAddressBook} from '../../../../hooks/useAddressBook';
 import {useRename} from '../../../../hooks/useRecordingActions';
@@ -14,21 +14,15 @@ function TagStrip({recording}) {
   const {removeTag} = useTagActions();
   const pickTags = useTagPicker();
   return (
-    <View style={styles.line}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.tags}>
-        {useTagsOf(recording).map(tag => (
-          <Chip
-            key={tag.id}
-            selected
-            label={tag.name}
-            onRemove={() => removeTag(tag, [recording])}
-            style={styles.tag}
-          />
-        ))}
-      </ScrollView>
+    <View style={styles.tags}>
+      {useTagsOf(recording).map(tag => (
+        <Chip
+          key={tag.id}
+          selected
+          label={tag.name}
+          onRemove={() => removeTag(tag, [recording])}
+        />
+      ))}
       <Chip icon="plus" label="Add tag" onPress={() => pickTags([recording])} />
     </View>
   );
@@ -38,9 +32,8 @@ export function Summary({recording, announced}) {
   const {title, remoteE164, startedAt, voicemail} = recording;
   const rename = useRename(recording);
   const name = useAddressBook().nameFor(remoteE164);
-  const [heading, ...caller] = [title, name, formatNumber(remoteE164)].filter(
-    Boolean,
-  );
+  const number = formatNumber(remoteE164);
+  const heading = title || name || number;
   const facts = [
     voicemail && 'Voicemail',
     formatDayAndClock(startedAt),
@@ -58,11 +51,21 @@ export function Summary({recording, announced}) {
         </AppText>
         <Icon name="pencil-outline" size={18} tone="muted" />
       </Touchable>
-      {caller.length > 0 && (
-        <AppText variant="small" numberOfLines={2}>
-          {caller.join(' · ')}
-        </AppText>
-      )}
+      <View style={styles.line}>
+        {title && name ? (
+          <>
+            <AppText variant="small" numberOfLines={1} style={styles.shrinking}>
+              {name}
+            </AppText>
+            <AppText variant="small">·</AppText>
+          </>
+        ) : null}
+        {heading !== number && (
+          <AppText variant="small" style={styles.whole}>
+            {number}
+          </AppText>
+        )}
+      </View>
       <View style={[styles.line, styles.facts]}>
         <Icon name={kindOf(recording).icon} size={14} tone="muted" />
         <AppText variant="caption" tone="muted" style={styles.shrinking}>

@@ -12,8 +12,13 @@ export const styles = StyleSheet.create({
     borderRadius: radius.sm,
   },
   shrinking: {flexShrink: 1},
-  line: {flexDirection: 'row', alignItems: 'center'},
-  facts: {gap: space.xs, marginVertical: 2},
-  tags: {flexGrow: 0, flexShrink: 1},
-  tag: {maxWidth: 200, marginRight: space.sm},
+  whole: {flexShrink: 0},
+  line: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
+  facts: {marginTop: 2},
+  tags: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: space.sm,
+    marginVertical: 2,
+  },
 });

@@ -1,11 +1,14 @@
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSheet} from '../../../../hooks/useSheet';
 import {useTags} from '../../../../hooks/useTags';
 import {describePeriod, KINDS} from '../../../../utils/archive/filters';
 import {Chip, IconButton, SearchField} from '../../../common';
 import {styles} from './style';
 
+const WIDE_ENOUGH = 375;
+
 export function ArchiveSearch({text, setText, filters, setFilters}) {
+  const {width, fontScale} = useWindowDimensions();
   const openSheet = useSheet();
   const tag = useTags().tags.find(({id}) => id === filters.tagId);
   const applied = [
@@ -25,7 +28,12 @@ export function ArchiveSearch({text, setText, filters, setFilters}) {
   return (
     <View>
       <SearchField
-        placeholder="Search names, numbers, words"
+        label="Search recordings"
+        placeholder={
+          width / fontScale < WIDE_ENOUGH
+            ? 'Search recordings'
+            : 'Search names, numbers, words'
+        }
         value={text}
         onChangeText={setText}
         trailing={

@@ -2,6 +2,7 @@ import {useGoTo} from '../../../../hooks/useGoTo';
 import {useOnline} from '../../../../hooks/useOnline';
 import {ROUTES} from '../../../../navigator/config/routeNames';
 import {EmptyState} from '../../../common';
+import {styles} from './style';
 
 export function EmptyArchive({view, onClearSearch}) {
   const goTo = useGoTo();
@@ -29,5 +30,7 @@ export function EmptyArchive({view, onClearSearch}) {
       action: {label: 'Show all recordings', onPress: onClearSearch},
     },
   };
-  return <EmptyState {...(states[view] ?? states.recent)} />;
+  return (
+    <EmptyState {...(states[view] ?? states.recent)} style={styles.state} />
+  );
 }
