@@ -26,7 +26,7 @@ async function toCallAudio(pieces, sampleRate) {
   const {default: libsamplerate} =
     await import('@alexanderolsen/libsamplerate-js');
   const resampler = await libsamplerate.create(1, sampleRate, SAMPLE_RATE, {
-    converterType: libsamplerate.ConverterType.SRC_SINC_MEDIUM_QUALITY,
+    converterType: libsamplerate.ConverterType.SRC_SINC_FASTEST,
   });
   // Silence pushes the last samples out of the filter.
   const padded = [...pieces, new Float32Array(sampleRate)];

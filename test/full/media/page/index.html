@@ -1,0 +1,3 @@
+<!doctype html>
+<title>The browser’s call service</title>
+<script type="module" src="./main.js"></script>
