@@ -1,7 +1,7 @@
-import {attachSession, request, serverUrl} from './api/client';
+import {reloadPlan} from './api/billing';
+import {attachClient, request, serverUrl} from './api/client';
 import {watchConnection} from './api/connection';
 import {createQueryClient, keepQueries} from './api/queryClient';
-import {queryKeys} from './api/queryKeys';
 import {openStore} from './stores';
 import {restoreSession} from './stores/slices/session/keystore';
 import {selectToken, sessionEnded} from './stores/slices/session';
@@ -10,11 +10,7 @@ import {phoneName} from './utils/device';
 
 const receiptReporter = queryClient => async body => {
   const result = await request('submitReceipt', {body});
-  await Promise.all(
-    [queryKeys.plan, queryKeys.account].map(queryKey =>
-      queryClient.invalidateQueries({queryKey}),
-    ),
-  );
+  await reloadPlan(queryClient);
   return result;
 };
 
@@ -27,7 +23,6 @@ export function startRuntime({
   createBillingService,
   deviceName = phoneName(),
 }) {
-  const stops = [watchConnection()];
   const queryClient = createQueryClient();
   const savedQueries = keepQueries(queryClient);
   const {store, rehydrated} = openStore({
@@ -44,16 +39,23 @@ export function startRuntime({
       null,
   };
 
-  attachSession({
+  attachClient({
     token: () => selectToken(store.getState()),
-    expire: () => store.dispatch(sessionEnded({expired: true})),
+    onUnreachable: () => connection.recheck(),
+    onUnauthorized: () => store.dispatch(sessionEnded({expired: true})),
   });
+  const connection = watchConnection();
+  const stops = [connection.stop];
 
   async function start() {
     await Promise.all([rehydrated, savedQueries.restored]);
     await store.dispatch(restoreSession());
     stops.push(
       savedQueries.stop,
+      // The socket is the first to notice a server that goes away or returns.
+      callService.subscribe(
+        ({type}) => type === 'connection' && connection.recheck(),
+      ),
       ...WATCHERS.map(watch => watch({store, queryClient, ...services})),
       () => queryClient.clear(),
     );

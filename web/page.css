@@ -15,8 +15,8 @@ body {
   display: flex;
 }
 
-/* Inside the control, where no card or list can clip it. */
-:focus-visible {
+/* Inside the control, where nothing can clip it. Text fields draw their own. */
+:focus-visible:not(input, textarea, [aria-hidden]) {
   outline: 2px solid white;
   outline-offset: -2px;
 }

@@ -1,4 +1,3 @@
-import NetInfo from '@react-native-community/netinfo';
 import axios from 'axios';
 import Config from 'react-native-config';
 import {endpoints, Refusal} from '#contract';
@@ -15,11 +14,10 @@ export const serverUrl = (Config.SAIDSO_SERVER_URL || LOCAL_SERVER).replace(
 );
 
 const http = axios.create({baseURL: serverUrl, timeout: TIMEOUT_MS});
-let session;
+let runtime;
 
-/** Says where the token comes from and what to do when the server refuses it. */
-export function attachSession({token, expire}) {
-  session = {token, expire};
+export function attachClient({token, onUnauthorized, onUnreachable}) {
+  runtime = {token, onUnauthorized, onUnreachable};
 }
 
 const unreadable = () =>
@@ -36,7 +34,6 @@ function refusalFrom(response) {
   if (response && !GATEWAY_STATUSES.includes(response.status)) {
     return unreadable();
   }
-  NetInfo.refresh();
   return new Refusal('offline', 'No connection');
 }
 
@@ -44,7 +41,7 @@ function refusalFrom(response) {
 export async function request(name, {params, query, body, ...options} = {}) {
   const {route, response: schema} = endpoints[name];
   const [method, path] = route.split(' ');
-  const token = session.token();
+  const token = runtime.token();
 
   const {data} = await http
     .request({
@@ -67,11 +64,15 @@ export async function request(name, {params, query, body, ...options} = {}) {
       if (
         error.response?.status === 401 &&
         token &&
-        token === session.token()
+        token === runtime.token()
       ) {
-        session.expire();
+        runtime.onUnauthorized();
       }
-      throw refusalFrom(error.response);
+      const refusal = refusalFrom(error.response);
+      if (refusal.code === 'offline' && name !== 'readHealth') {
+        runtime.onUnreachable();
+      }
+      throw refusal;
     });
 
   const parsed = schema?.safeParse(data);

@@ -6,7 +6,6 @@ import {
 } from '@tanstack/query-persist-client-core';
 import {QueryClient} from '@tanstack/react-query';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SAVED_PAGES = 3;
 // Raise when saved data no longer fits the screens that read it.
 const SAVED_SHAPE = '1';
@@ -17,7 +16,8 @@ export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
       queries: {
-        gcTime: 7 * DAY_MS,
+        // What is collected is no longer saved for use offline.
+        gcTime: Infinity,
         retry: (failures, error) => failures < 2 && mayPass(error),
       },
       mutations: {networkMode: 'always', gcTime: 0},

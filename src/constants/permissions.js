@@ -19,3 +19,5 @@ export const PERMISSION_WORDS = {
     without: 'Without them you see numbers in place of names.',
   },
 };
+
+export const PERMISSION_NAMES = Object.keys(PERMISSION_WORDS);

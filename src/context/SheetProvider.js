@@ -1,6 +1,7 @@
-import {useCallback, useRef, useState} from 'react';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {Sheet} from '../components/common/Sheet';
+import {navigationRef} from '../navigator/navigationRef';
 import {OpenSheetContext, OwnSheetContext} from './SheetContext';
 import {SHEETS} from './sheets';
 
@@ -12,6 +13,8 @@ const DISCARD = {
 };
 
 const styles = StyleSheet.create({covered: {display: 'none'}});
+
+const currentScreen = () => navigationRef.current?.getCurrentRoute()?.key;
 
 /** Sheets stack inside one modal, since iOS presents only one at a time. */
 export function SheetProvider({children}) {
@@ -31,25 +34,45 @@ export function SheetProvider({children}) {
     (key, props) =>
       new Promise(resolve => {
         Keyboard.dismiss();
-        const sheet = {id: serial.current++, key, props, resolve};
+        const sheet = {
+          id: serial.current++,
+          key,
+          props,
+          resolve,
+          screen: currentScreen(),
+        };
         open.current = [...open.current, sheet];
         showOpenSheets();
       }),
     [showOpenSheets],
   );
 
-  function close(sheet, result) {
-    if (!open.current.includes(sheet)) {
-      return;
-    }
-    open.current = open.current.filter(other => other !== sheet);
-    leaving.current = () => sheet.resolve(result);
-    if (open.current.length > 0) {
-      showOpenSheets();
-    } else {
-      setShown({sheets: [sheet], visible: false});
-    }
-  }
+  const close = useCallback(
+    (sheet, result) => {
+      if (!open.current.includes(sheet)) {
+        return;
+      }
+      open.current = open.current.filter(other => other !== sheet);
+      leaving.current = () => sheet.resolve(result);
+      if (open.current.length > 0) {
+        showOpenSheets();
+      } else {
+        setShown({sheets: [sheet], visible: false});
+      }
+    },
+    [showOpenSheets],
+  );
+
+  // A call that rings, or a browser's Back, takes away a screen and so its sheets.
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () =>
+        open.current
+          .filter(({screen, unsaved}) => screen !== currentScreen() && !unsaved)
+          .forEach(sheet => close(sheet)),
+      ),
+    [close],
+  );
 
   async function dismiss() {
     const sheet = open.current.at(-1);

@@ -3,10 +3,12 @@ import {Platform} from 'react-native';
 import {openSettings} from 'react-native-permissions';
 import {askPermission, checkPermission} from '../utils/permissions';
 
+export const permissionKey = name => ['permission', name];
+
 /** `status` is read again whenever the app comes forward. */
 export function usePermission(name) {
   const queryClient = useQueryClient();
-  const queryKey = ['permission', name];
+  const queryKey = permissionKey(name);
   const {data: status} = useQuery({
     queryKey,
     networkMode: 'always',

@@ -68,7 +68,7 @@ export function useRecorder() {
 
     // No phone says whether the code was dialed, so the user can take it back.
     const offerUndo = () =>
-      showToast(`Recorder marked ${target}. Didn’t go through?`, {
+      showToast(`Recorder ${target}. Didn’t dial?`, {
         action: {label: 'Undo', onPress: undo},
       });
     function mark(done) {

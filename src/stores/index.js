@@ -33,7 +33,7 @@ export function openStore(extra) {
   const listeners = createListenerMiddleware();
   listeners.startListening({
     actionCreator: sessionEnded,
-    effect: () => Promise.all([forgetToken(), extra.wipeQueries()]),
+    effect: () => Promise.allSettled([forgetToken(), extra.wipeQueries()]),
   });
 
   const store = configureStore({

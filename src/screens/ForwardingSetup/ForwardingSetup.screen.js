@@ -16,10 +16,12 @@ import {RingingLimit} from '../../components/feature/forwarding/RingingLimit';
 import {TestStep} from '../../components/feature/forwarding/TestStep';
 import {useAccount} from '../../hooks/useAccount';
 import {useGoTo} from '../../hooks/useGoTo';
+import {useRinging} from '../../hooks/useRinging';
 import {ROUTES} from '../../navigator/config/routeNames';
 
 function Steps() {
   const {data, error, isLoading, refetch} = useAccount();
+  const {canRing, allow} = useRinging();
   if (!data) {
     return isLoading ? (
       <LoadingState />
@@ -38,6 +40,14 @@ function Steps() {
         icon="alert-outline"
         message="Your carrier may charge for forwarded calls."
       />
+      {!canRing && (
+        <Banner
+          kind="danger"
+          icon="bell-off-outline"
+          message="Notifications are off, so forwarded calls go to voicemail."
+          action={{label: 'Allow notifications', onPress: allow}}
+        />
+      )}
       <CarrierStep />
       <ContactsStep />
       <TestStep ownE164={data.user.phoneE164} />

@@ -1,3 +1,6 @@
+import {useMutation, useQueryClient} from '@tanstack/react-query';
+import {useState} from 'react';
+import {Platform} from 'react-native';
 import {
   AppText,
   Button,
@@ -6,10 +9,29 @@ import {
   StackHeader,
 } from '../../components/common';
 import {PermissionRow} from '../../components/feature/onboarding/PermissionRow';
+import {PERMISSION_NAMES} from '../../constants/permissions';
+import {permissionKey} from '../../hooks/usePermission';
 import {ROUTES} from '../../navigator/config/routeNames';
+import {askPermission} from '../../utils/permissions';
 import {styles} from './Onboarding.style';
 
 export function PermissionsScreen({navigation}) {
+  const [answered, setAnswered] = useState([]);
+  const queryClient = useQueryClient();
+  const askTheRest = useMutation({
+    async mutationFn() {
+      // A browser's question can be left unanswered for ever, so it waits until it is needed.
+      const names = Platform.OS === 'web' ? [] : PERMISSION_NAMES;
+      for (const name of names.filter(each => !answered.includes(each))) {
+        queryClient.setQueryData(
+          permissionKey(name),
+          await askPermission(name),
+        );
+      }
+    },
+    onSettled: () => navigation.navigate(ROUTES.SignInNumber),
+  });
+
   return (
     <Page
       header={<StackHeader />}
@@ -17,7 +39,8 @@ export function PermissionsScreen({navigation}) {
       footer={
         <Button
           label="Continue"
-          onPress={() => navigation.navigate(ROUTES.SignInNumber)}
+          busy={askTheRest.isPending}
+          onPress={() => askTheRest.mutate()}
         />
       }>
       <AppText heading variant="display">
@@ -27,9 +50,13 @@ export function PermissionsScreen({navigation}) {
         You can go on without any of these, and allow them later in Settings.
       </AppText>
       <Section>
-        <PermissionRow name="microphone" />
-        <PermissionRow name="notifications" />
-        <PermissionRow name="contacts" />
+        {PERMISSION_NAMES.map(name => (
+          <PermissionRow
+            key={name}
+            name={name}
+            onAnswer={() => setAnswered(names => [...names, name])}
+          />
+        ))}
       </Section>
     </Page>
   );

@@ -1,5 +1,11 @@
 import {ownNumberField} from '#contract';
-import {AppText, Button, Page, StackHeader} from '../../components/common';
+import {
+  AppText,
+  Banner,
+  Button,
+  Page,
+  StackHeader,
+} from '../../components/common';
 import {NumberField} from '../../components/feature/onboarding/NumberField';
 import {useFieldForm} from '../../hooks/useFieldForm';
 import {useSignIn} from '../../hooks/useSignIn';
@@ -36,6 +42,11 @@ export function SignInNumberScreen({navigation}) {
         label="Get the code by e-mail"
         onPress={() => form.submitWith('email')}
         style={styles.link}
+      />
+      <Banner
+        kind="plain"
+        icon="scale-balance"
+        message="Recording laws vary by place. Saidso tells both sides that a call is recorded, unless you turn that off."
       />
     </Page>
   );

@@ -4,7 +4,7 @@ import {RATES} from '#contract';
 import {AppText, Avatar, Banner, Button, Page} from '../../components/common';
 import {Wordmark} from '../../components/common/Wordmark';
 import {TwoVoices} from '../../components/feature/onboarding/TwoVoices';
-import {PERMISSION_WORDS} from '../../constants/permissions';
+import {PERMISSION_NAMES} from '../../constants/permissions';
 import {ROUTES} from '../../navigator/config/routeNames';
 import {selectSession} from '../../stores/slices/session';
 import {checkPermission} from '../../utils/permissions';
@@ -14,12 +14,12 @@ const PROMISES = [
   {
     icon: 'phone-in-talk-outline',
     title: 'Record calls in and out',
-    detail: 'You keep your own number, and choose when.',
+    detail: 'On your own number, when you choose.',
   },
   {
     icon: 'text-search',
     title: 'Find what was said',
-    detail: 'Read, search and share it when you hang up.',
+    detail: 'Read, search and share every call.',
   },
   {
     icon: 'gift-outline',
@@ -33,7 +33,7 @@ export function WelcomeScreen({navigation}) {
 
   async function start() {
     const checks = await Promise.allSettled(
-      Object.keys(PERMISSION_WORDS).map(checkPermission),
+      PERMISSION_NAMES.map(checkPermission),
     );
     const allGranted = checks.every(({value}) => value === 'granted');
     navigation.navigate(allGranted ? ROUTES.SignInNumber : ROUTES.Permissions);

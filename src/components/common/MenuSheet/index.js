@@ -17,7 +17,14 @@ export function MenuSheet({title, message, options, close}) {
             key={`${value} ${label}`}
             title={label}
             {...(isChoice && {role: 'radio', 'aria-checked': selected})}
-            endMark={selected && <Icon name="check" tone="accent" />}
+            endMark={
+              isChoice && (
+                <Icon
+                  name={selected ? 'radiobox-marked' : 'radiobox-blank'}
+                  tone={selected ? 'accent' : 'muted'}
+                />
+              )
+            }
             onPress={() => close(value)}
             {...row}
           />

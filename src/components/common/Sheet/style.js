@@ -3,7 +3,12 @@ import {colors, column, radius, sizes, space} from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
   modal: {margin: 0},
-  scrim: {flex: 1, backgroundColor: colors.scrim, outlineWidth: 0},
+  scrim: {
+    flex: 1,
+    backgroundColor: colors.scrim,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
   frame: {flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none'},
   sheet: {
     ...column,

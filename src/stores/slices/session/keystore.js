@@ -29,13 +29,16 @@ export const startSession =
     dispatch(sessionStarted({token, userId, justSignedIn: true}));
   };
 
-export const restoreSession = () => async (dispatch, getState) => {
-  // Android can lose the key, for instance when the lock screen is changed.
-  const saved = await getGenericPassword(ENTRY).catch(() => false);
-  // iOS keeps the keychain after the app is removed, but not the owner.
-  dispatch(
-    saved && saved.username === getState().owner
-      ? sessionStarted({token: saved.password, userId: saved.username})
-      : noSessionFound(),
-  );
-};
+export const restoreSession =
+  () =>
+  async (dispatch, getState, {wipeQueries}) => {
+    // Android can lose the key, for instance when the lock screen is changed.
+    const saved = await getGenericPassword(ENTRY).catch(() => false);
+    // iOS keeps the keychain after the app is removed, but not the owner.
+    if (saved && saved.username === getState().owner) {
+      dispatch(sessionStarted({token: saved.password, userId: saved.username}));
+    } else {
+      await Promise.allSettled([wipeQueries()]);
+      dispatch(noSessionFound());
+    }
+  };

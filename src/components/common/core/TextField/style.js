@@ -30,6 +30,7 @@ export const styles = StyleSheet.create({
     fontSize: type.body.fontSize,
     color: colors.text,
     // The box shows the focus.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: {

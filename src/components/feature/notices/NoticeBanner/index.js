@@ -1,6 +1,7 @@
 import {useCallerName} from '../../../../hooks/useAddressBook';
 import {useGoTo} from '../../../../hooks/useGoTo';
-import {usePermission} from '../../../../hooks/usePermission';
+import {usePlaceCall} from '../../../../hooks/usePlaceCall';
+import {useRinging} from '../../../../hooks/useRinging';
 import {ROUTES} from '../../../../navigator/config/routeNames';
 import {formatDayAndClock} from '../../../../utils/archive/dates';
 import {describeNotice} from '../../../../utils/noticeWords';
@@ -10,7 +11,8 @@ import {AppText, Banner, Button} from '../../../common';
 export function NoticeBanner({notice, onDismiss, onLeave, children}) {
   const {recordingId, remoteE164} = notice;
   const caller = useCallerName(remoteE164);
-  const notifications = usePermission('notifications');
+  const {canRing, allow} = useRinging();
+  const {placeCall, placing} = usePlaceCall();
   const goTo = useGoTo();
   const {icon, title, why, remedy} = describeNotice(notice, caller);
 
@@ -42,16 +44,17 @@ export function NoticeBanner({notice, onDismiss, onLeave, children}) {
       {remedy === 'plan' && link('See plans', ROUTES.Plan)}
       {remedy === 'forwarding' &&
         link('Check forwarding', ROUTES.ForwardingSetup)}
-      {remedy === 'notifications' && notifications.status !== 'granted' && (
+      {remedy === 'notifications' && !canRing && (
+        <Button kind="link" label="Allow notifications" onPress={allow} />
+      )}
+      {!remedy && remoteE164 && (
         <Button
           kind="link"
-          label="Allow notifications"
-          onPress={notifications.ask}
+          label="Call back"
+          busy={placing}
+          onPress={() => placeCall(remoteE164)}
         />
       )}
-      {!remedy &&
-        remoteE164 &&
-        link('Call back', ROUTES.Dialer, {number: remoteE164})}
       {children}
     </Banner>
   );

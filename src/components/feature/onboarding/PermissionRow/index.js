@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {Platform, View} from 'react-native';
 import {PERMISSION_WORDS} from '../../../../constants/permissions';
 import {usePermission} from '../../../../hooks/usePermission';
-import {Button, Icon, Row} from '../../../common';
+import {AppText, Button, Icon, Row} from '../../../common';
 import {styles} from './style';
 
 function refusal({without, withoutInBrowser = without}, status) {
@@ -10,13 +10,13 @@ function refusal({without, withoutInBrowser = without}, status) {
     return without;
   }
   const remedy = {
-    blocked: ' Allow it in this site’s settings, beside the address bar.',
-    unavailable: ' It is not available in this browser.',
+    blocked: ' Change this in the site’s settings, beside the address bar.',
+    unavailable: ' This browser does not offer it.',
   };
   return withoutInBrowser + (remedy[status] ?? '');
 }
 
-export function PermissionRow({name}) {
+export function PermissionRow({name, onAnswer}) {
   const {status, ask} = usePermission(name);
   const [answered, setAnswered] = useState(false);
   const words = PERMISSION_WORDS[name];
@@ -24,11 +24,24 @@ export function PermissionRow({name}) {
   const refused = status && !granted && (answered || status !== 'denied');
   const inSettings = status === 'blocked' && Platform.OS !== 'web';
 
+  async function allow() {
+    await ask();
+    setAnswered(true);
+    onAnswer?.();
+  }
+
   return (
     <Row
       icon={words.icon}
       title={words.title}
-      detail={refused ? refusal(words, status) : words.why}
+      detail={
+        <>
+          {words.why}
+          {refused && (
+            <AppText tone="highlight">{`\n${refusal(words, status)}`}</AppText>
+          )}
+        </>
+      }
       trailing={
         granted ? (
           <View
@@ -43,7 +56,7 @@ export function PermissionRow({name}) {
             kind="link"
             label={inSettings ? 'Settings' : 'Allow'}
             aria-label={`Allow ${name}${inSettings ? ' in Settings' : ''}`}
-            onPress={() => ask().then(() => setAnswered(true))}
+            onPress={allow}
           />
         )
       }

@@ -1,8 +1,12 @@
+import {useWindowDimensions} from 'react-native';
 import {RATES} from '#contract';
 import {useAccount} from '../../../../hooks/useAccount';
 import {useRecorder} from '../../../../hooks/useRecorder';
+import {useRinging} from '../../../../hooks/useRinging';
 import {Avatar, Card, ToggleRow} from '../../../common';
 import {styles} from './style';
+
+const ROOM_FOR_ICON = 375;
 
 const STATES = {
   on: {name: 'On', detail: 'Incoming calls are recorded'},
@@ -10,12 +14,15 @@ const STATES = {
   unknown: {name: 'Unknown', detail: 'Turn on to record incoming calls'},
 };
 
-function explain(state, released, plan) {
+function explain({state, released, plan, canRing}) {
   if (released) {
     return 'Your line was released. Set up a new one';
   }
   if (state === 'on' && plan?.refusal) {
     return 'Incoming calls go to voicemail';
+  }
+  if (state === 'on' && !canRing) {
+    return 'Notifications are off, so calls go to voicemail';
   }
   const fee = ` · ${RATES.recorderCentsPerDay}¢ a day while on`;
   return STATES[state].detail + (plan?.kind === 'prepaid' ? fee : '');
@@ -24,6 +31,8 @@ function explain(state, released, plan) {
 export function RecorderToggle({compact}) {
   const {state, released, turnOn, turnOff} = useRecorder();
   const plan = useAccount().data?.plan;
+  const {canRing} = useRinging();
+  const {width, fontScale} = useWindowDimensions();
   const on = state === 'on';
   return (
     <Card style={[styles.card, compact && styles.compact]}>
@@ -33,8 +42,10 @@ export function RecorderToggle({compact}) {
         undecided={state === 'unknown'}
         onChange={on ? turnOff : turnOn}
         {...(!compact && {
-          leading: <Avatar icon="record-circle-outline" size={40} brand={on} />,
-          detail: explain(state, released, plan),
+          leading: width / fontScale >= ROOM_FOR_ICON && (
+            <Avatar icon="record-circle-outline" size={40} brand={on} />
+          ),
+          detail: explain({state, released, plan, canRing}),
         })}
       />
     </Card>
