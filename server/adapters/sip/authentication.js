@@ -33,7 +33,8 @@ export function createAuthenticator(credentials) {
       for (const {status, challenge, context} of challenges.values()) {
         const {asks, answers} = HEADERS[status];
         const response = {status, headers: {[asks]: [challenge]}};
-        digest.signRequest(context, request, response, credentials);
+        const signed = {...request, content: request.sdp};
+        digest.signRequest(context, signed, response, credentials);
         // `sip` writes the algorithm in lower case; a server may compare it exactly.
         request.headers[answers].at(-1).algorithm = challenge.algorithm;
       }

@@ -44,6 +44,7 @@ export function createClientTransactions({transport, sentBy}) {
     const key = `${branch} ${request.method}`;
     const isInvite = request.method === 'INVITE';
     let state = 'trying';
+    let isAbandoned = false;
     let deadline;
 
     const resend = () => transmit(request, hop, branch, forget);
@@ -70,6 +71,14 @@ export function createClientTransactions({transport, sentBy}) {
       deadline = after(ms, forget);
     }
 
+    // A server that was only slow must not ring the phone after we have moved on.
+    function abandon() {
+      isAbandoned = true;
+      stopResending();
+      resolve(NO_RESPONSE);
+      forgetIn(TRANSACTION_MS);
+    }
+
     function cancel() {
       send(companionOf(request, 'CANCEL'), hop, {branch});
       forgetIn(TRANSACTION_MS);
@@ -80,7 +89,7 @@ export function createClientTransactions({transport, sentBy}) {
       state = 'proceeding';
       stopResending();
       clearTimeout(deadline);
-      if (signal.aborted) {
+      if (signal.aborted || isAbandoned) {
         cancel();
       } else {
         signal.addEventListener('abort', cancel);
@@ -102,13 +111,13 @@ export function createClientTransactions({transport, sentBy}) {
           hop,
           branch,
         );
-      } else if (wasOpen || isSuccess(response)) {
+      } else if ((wasOpen && !isAbandoned) || isSuccess(response)) {
         onProgress(response);
       }
     }
 
     function receive(message) {
-      const response = {...message, request, hop};
+      const response = {...message, request, hop, isAbandoned};
       if (isInvite) {
         receiveForInvite(response);
       } else if (response.status >= 200) {
@@ -118,7 +127,7 @@ export function createClientTransactions({transport, sentBy}) {
     }
 
     transactions.set(key, {receive, forget});
-    forgetIn(patienceMs);
+    deadline = after(patienceMs, isInvite ? abandon : forget);
     resend();
   }
 

@@ -6,6 +6,8 @@ export const END_OF_HEAD = '\r\n\r\n';
 export const SDP = 'application/sdp';
 
 const MAX_LINE_BYTES = 4096;
+// The parser's time grows with the square of such a header, and no real one is this long.
+const OVERLONG_DIGEST = /^\S{0,6}auth(entic|oriz)at.{600}/i;
 const LIST_ITEM = /(?:"(?:[^"\\]|\\.)*"?|<[^>]*>?|[^,"<])+/g;
 const ECHOED = new Map([
   ['v', 'via'],
@@ -95,7 +97,8 @@ export function parseMessage(text) {
   const lines = head
     ?.replace(/\r\n[ \t]/g, ' ')
     .split('\r\n')
-    .map(line => line.replace(/\s{4,}/g, ' ').trimEnd());
+    .map(line => line.replace(/\s{4,}/g, ' ').trimEnd())
+    .filter(line => !OVERLONG_DIGEST.test(line));
   if (
     !lines?.every(line => line.length <= MAX_LINE_BYTES && /^.+$/.test(line))
   ) {

@@ -129,7 +129,8 @@ export class OutgoingLeg extends Leg {
         dialog: Dialog.asCaller(this.#agent, response, () => ++this.#seq),
         negotiator: this.#negotiator,
         weCalled: true,
-        onEnded: reason => session === this.session && this.end(reason),
+        onEnded: reason =>
+          session === (this.session ?? session) && this.end(reason),
       });
       this.#forks.set(tag, {session});
     }
@@ -173,7 +174,7 @@ export class OutgoingLeg extends Leg {
     session.dialog.routeBy(response);
     session.dialog.acknowledge(response);
     // This answer crossed our CANCEL, or another fork answered first.
-    if (this.ended || this.session) {
+    if (this.ended || this.session || response.isAbandoned) {
       return session.hangUp();
     }
     clearTimeout(this.#ringLimit);

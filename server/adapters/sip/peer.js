@@ -3,13 +3,15 @@ import dns from 'node:dns/promises';
 import {once} from 'node:events';
 import {BlockList, isIPv4} from 'node:net';
 import {after, within} from './timers.js';
+import {keyOf} from './transport.js';
 import {parseTrunkUrl} from './trunkUrl.js';
 
-export const SIP_PORT = 5060;
+const SIP_PORT = 5060;
 const ANY_ADDRESS = '0.0.0.0';
 const FIRST_LOOKUP_MS = 3000;
 const RETRY_MS = 5000;
 const REFRESH_MS = 60000;
+const AVOID_MS = 300000;
 // An address that has left DNS still carries the calls it began.
 const REMEMBER_MS = 12 * 3600 * 1000;
 
@@ -56,14 +58,26 @@ async function localAddressTowards({address, port}) {
   }
 }
 
-const keyOf = ({address, port}) => `${address}:${port}`;
+const PRIVATE_NETWORKS = parseSources([
+  '10.0.0.0/8',
+  '100.64.0.0/10',
+  '127.0.0.0/8',
+  '172.16.0.0/12',
+  '192.168.0.0/16',
+]);
 
 /** The one party that we exchange SIP with: where it is, and what counts as it. */
-export async function findPeer({url, extraSources = [], listenHost, log}) {
+export async function findPeer({
+  url,
+  extraSources = [],
+  listenHost,
+  publicIp,
+  log,
+}) {
   const {credentials, domain, location} = parseTrunkUrl(url);
   const extra = parseSources(extraSources);
   const seenAt = new Map();
-  const failedAt = new Map();
+  const avoidedUntil = new Map();
   let servers = [];
   let localAddress = listenHost;
   let timer;
@@ -91,7 +105,7 @@ export async function findPeer({url, extraSources = [], listenHost, log}) {
   }
   await within(FIRST_LOOKUP_MS, refresh());
 
-  const lastFailure = hop => failedAt.get(keyOf(hop)) ?? 0;
+  const isAvoided = hop => avoidedUntil.get(keyOf(hop)) > performance.now();
   const listensOn = port => servers.some(server => server.port === port);
 
   return {
@@ -99,14 +113,18 @@ export async function findPeer({url, extraSources = [], listenHost, log}) {
     credentials,
     domain,
 
-    get localAddress() {
-      return localAddress;
-    },
+    /** Ours, as the trunk reaches it. No NAT stands between us and a private address. */
+    ownAddress: () =>
+      servers.some(({address}) => PRIVATE_NETWORKS.check(address))
+        ? localAddress
+        : (publicIp ?? localAddress),
 
-    /** The servers to try in order, with those that failed last. */
-    hops: () => servers.toSorted((a, b) => lastFailure(a) - lastFailure(b)),
+    /** The servers to try in order, with those that lately failed last. */
+    hops: () => servers.toSorted((a, b) => isAvoided(a) - isAvoided(b)),
 
-    reportFailure: hop => failedAt.set(keyOf(hop), performance.now()),
+    avoid: hop =>
+      servers.includes(hop) &&
+      avoidedUntil.set(keyOf(hop), performance.now() + AVOID_MS),
 
     /**
      * Carriers send from any port. On our own address only the port tells the

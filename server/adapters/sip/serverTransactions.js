@@ -1,7 +1,10 @@
 import {formatMessage, randomToken, responseTo} from './message.js';
 import {after, retransmit, TRANSACTION_MS} from './timers.js';
 
-const MAX_TRANSACTIONS = 20000;
+const MAX_TRANSACTIONS = 10000;
+// Under a flood, calls can still be ended.
+const limitFor = method =>
+  (['BYE', 'CANCEL'].includes(method) ? 2 : 1) * MAX_TRANSACTIONS;
 
 // The same for every copy of a request, whichever proxies it went through.
 const requestKey = ({headers}, method) =>
@@ -142,7 +145,7 @@ export function createServerTransactions({transport, onRequest}) {
         inviteOf(request)?.acknowledge(request);
       } else if (known) {
         known.repeatResponse();
-      } else if (transactions.size >= MAX_TRANSACTIONS && method !== 'BYE') {
+      } else if (transactions.size >= limitFor(method)) {
         const refusal = responseTo(request, 503, {tag: randomToken()});
         transport.send(formatMessage(refusal), hop);
       } else if (method === 'CANCEL') {

@@ -16,6 +16,8 @@ const PONG = '\r\n';
 const MAX_CONNECTIONS = 512;
 const KEEP_ALIVE_MS = 30000;
 
+export const keyOf = ({address, port}) => `${address}:${port}`;
+
 async function bindBoth({host, port}) {
   const udp = createSocket('udp4');
   const tcp = createServer();
@@ -47,6 +49,7 @@ export async function openTransport({listen, admits, log}) {
   const events = new EventEmitter();
   const connections = new Set();
   const dialled = new Map();
+  const heardAt = new WeakMap();
   let closed = false;
 
   function read(connection, hop) {
@@ -59,6 +62,7 @@ export async function openTransport({listen, admits, log}) {
       .on('error', err => log.debug({err}, 'A SIP connection failed'))
       .on('close', () => connections.delete(connection))
       .on('data', chunk => {
+        heardAt.set(connection, performance.now());
         if (chunk === PING) {
           connection.write(PONG);
         }
@@ -73,7 +77,7 @@ export async function openTransport({listen, admits, log}) {
   }
 
   function connectionTo(hop) {
-    const key = `${hop.address}:${hop.port}`;
+    const key = keyOf(hop);
     if (!dialled.get(key)?.writable) {
       const connection = connect({
         host: hop.address,
@@ -122,6 +126,14 @@ export async function openTransport({listen, admits, log}) {
         hop.connection.write(bytes, onSent);
       } else {
         connectionTo(hop).write(bytes, onSent);
+      }
+    },
+
+    /** The system takes minutes to notice a dead connection, and calls cannot wait. */
+    dropIfSilentSince(time, hop) {
+      const connection = hop.connection ?? dialled.get(keyOf(hop));
+      if (hop.transport === 'tcp' && !(heardAt.get(connection) > time)) {
+        connection?.destroy();
       }
     },
 

@@ -26,8 +26,7 @@ export async function openUserAgent({listen, publicIp, log}) {
   let warnedAt = -Infinity;
 
   const transport = await openTransport({listen, admits, log});
-  const sentBy = () =>
-    `${publicIp ?? peer.localAddress}:${transport.address.port}`;
+  const sentBy = () => `${peer.ownAddress()}:${transport.address.port}`;
   const client = createClientTransactions({transport, sentBy});
   const server = createServerTransactions({
     transport,
@@ -104,6 +103,7 @@ export async function openUserAgent({listen, publicIp, log}) {
     for (const hop of hops) {
       const authenticator = createAuthenticator(peer.credentials);
       const patienceMs = hop === hops.at(-1) ? undefined : NEXT_SERVER_AFTER_MS;
+      const sentAt = performance.now();
       do {
         const request = authenticator.sign(build(hop));
         response = await client.send(request, hop, {patienceMs, ...options});
@@ -114,7 +114,8 @@ export async function openUserAgent({listen, publicIp, log}) {
       if (response !== NO_RESPONSE && response.status !== 503) {
         break;
       }
-      peer.reportFailure(hop);
+      peer.avoid(hop);
+      transport.dropIfSilentSince(sentAt, hop);
     }
     return response;
   }
@@ -130,7 +131,13 @@ export async function openUserAgent({listen, publicIp, log}) {
 
     async pairWith(url, extraSources) {
       const listenHost = transport.address.host;
-      const found = await findPeer({url, extraSources, listenHost, log});
+      const found = await findPeer({
+        url,
+        extraSources,
+        listenHost,
+        publicIp,
+        log,
+      });
       peer?.close();
       peer = found;
     },

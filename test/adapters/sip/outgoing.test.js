@@ -2,12 +2,10 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {CALLER, trunkWithPeer, USER} from '../../support/sipPeer.js';
 
-test('the INVITE shows the user’s number and our public address', async t => {
-  const {peer, trunk, dialled} = await trunkWithPeer(t, {
-    publicIp: '203.0.113.5',
-  });
+test('the INVITE shows the user’s number and our address', async t => {
+  const {peer, trunk, dialled} = await trunkWithPeer(t);
   const {uri, headers, body} = (await dialled()).invite;
-  const us = `203.0.113.5:${trunk.address.port}`;
+  const us = `127.0.0.1:${trunk.address.port}`;
   assert.equal(uri, `sip:${CALLER}@${peer.address};user=phone`);
   assert.ok(headers.From.startsWith(`<sip:${USER}@${us}>;tag=`));
   assert.ok(headers.Via.startsWith(`SIP/2.0/UDP ${us};branch=z9hG4bK`));
@@ -151,4 +149,13 @@ test('later requests take the answer’s route in reverse', async t => {
     ack.headers.Route,
     '<sip:near.example;lr=on>, <sip:far.example;lr>',
   );
+});
+
+test('a BYE that overtakes a lost answer ends the call', async t => {
+  const {peer, dialled} = await trunkWithPeer(t);
+  const {invite, far, events} = await dialled();
+  peer.respond(invite, 180);
+  far.send('BYE');
+  await peer.next('200 BYE');
+  assert.deepEqual(events, ['ringing', 'hung_up']);
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import dns from 'node:dns/promises';
 import {once} from 'node:events';
-import {connect} from 'node:net';
+import {connect, createServer} from 'node:net';
 import {test} from 'node:test';
 import {openSipTrunk} from '../../../server/adapters/sip/index.js';
 import {findPeer} from '../../../server/adapters/sip/peer.js';
@@ -79,11 +79,13 @@ test('a call moves to the trunk’s next server when one is silent or out of ser
     },
   });
   const {events} = dial();
-  await silent.next('INVITE');
+  const late = await silent.next('INVITE');
   await pass(4);
   overloaded.respond(await overloaded.next('INVITE'), 503);
   peer.respond(await peer.next('INVITE'), 200, {body: 'far answer'});
   await peer.next('ACK');
+  silent.respond(late, 180);
+  await silent.next('CANCEL');
   assert.deepEqual(events, ['answered']);
   assert.deepEqual((await connected()).events, ['answered']);
 });
@@ -95,7 +97,40 @@ test('listening on every address, we name the one that reaches the trunk', async
     log,
   });
   t.after(peer.close);
-  assert.equal(peer.localAddress, '127.0.0.1');
+  assert.equal(peer.ownAddress(), '127.0.0.1');
+});
+
+test('behind NAT we give our public address, except to a proxy on our own network', async t => {
+  for (const [host, address] of [
+    ['198.51.100.10', '203.0.113.5'],
+    ['10.0.0.2', '10.0.0.5'],
+  ]) {
+    const peer = await findPeer({
+      url: `sip:${host}`,
+      listenHost: '10.0.0.5',
+      publicIp: '203.0.113.5',
+      log,
+    });
+    t.after(peer.close);
+    assert.equal(peer.ownAddress(), address);
+  }
+});
+
+test('a TCP connection that has gone silent is replaced for the next call', async t => {
+  const server = createServer(connection =>
+    connection.on('error', () => {}).resume(),
+  );
+  await once(server.listen(LOOPBACK), 'listening');
+  t.after(() => server.close());
+  const {dial, pass} = await trunkWithPeer(t, {
+    url: () => `sip:127.0.0.1:${server.address().port};transport=tcp`,
+  });
+  const {events} = dial();
+  await once(server, 'connection');
+  await pass(33);
+  assert.deepEqual(events, ['failed']);
+  dial();
+  await once(server, 'connection');
 });
 
 test('the adapter opens with the trunk missing, and its check says what is wrong', async t => {
