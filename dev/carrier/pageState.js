@@ -45,7 +45,7 @@ export const pageState = async ({carrier, lineOf, number}) => ({
   appUrl: carrier.appUrl,
   suggested: shown(SUGGESTED_NUMBER),
   you: shown(number),
-  line: shown(await lineOf(number)),
+  line: shown(carrier.appUrl && (await lineOf(number))),
   forwardedTo: shown(carrier.forwardingOf(number)),
   samples: MONOLOGUES.map(({id, title}) => ({id, title})),
   calls: carrier.calls
