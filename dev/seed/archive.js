@@ -3,6 +3,7 @@ import {rm} from 'node:fs/promises';
 import {join} from 'node:path';
 import {setImmediate as nextTick} from 'node:timers/promises';
 import {sql} from 'kysely';
+import {recountCallers} from '../../server/src/recordings/callers.js';
 import {keysOf, shelfOf} from '../../server/src/recordings/search/keys.js';
 import {packWaveform} from '../../server/src/recordings/shapes.js';
 import {segmentRows} from '../../server/src/recordings/transcripts/queries.js';
@@ -174,5 +175,6 @@ export async function seedArchive(server, userId, {count, ownFiles = 20}) {
   await inserting;
   await rm(sample.path);
   await sql`vacuum analyze recordings, recording_tags`.execute(db);
+  await recountCallers(db, userId, [null, ...SEEDED_NUMBERS]);
   return {tags};
 }

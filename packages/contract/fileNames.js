@@ -16,8 +16,10 @@ const tidy = text =>
 
 function fitBytes(text, limit) {
   let kept = '';
+  let room = limit;
   for (const character of eachCharacter(text)) {
-    if (byteLength(kept + character) > limit) {
+    room -= byteLength(character);
+    if (room < 0) {
       break;
     }
     kept += character;

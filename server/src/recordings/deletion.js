@@ -1,3 +1,4 @@
+import {recountCallers} from './callers.js';
 import {anyOf, listedOf} from './queries.js';
 
 // The embedded database serves nobody else during a transaction.
@@ -25,7 +26,7 @@ const keysOf = rows => rows.flatMap(row => [row.audioKey, row.voicesKey]);
 export function createDeletion({db, files, sweeper, apps}) {
   async function empty(trx, userId, chosenIds) {
     const rows = await listedOf(trx, userId)
-      .select(['id', 'audioKey', 'voicesKey'])
+      .select(['id', 'remoteE164', 'audioKey', 'voicesKey'])
       .where('id', '=', anyOf(chosenIds))
       .orderBy('id')
       .forNoKeyUpdate()
@@ -40,6 +41,11 @@ export function createDeletion({db, files, sweeper, apps}) {
     for (const table of CONTENT_TABLES) {
       await trx.deleteFrom(table).where('recordingId', '=', ids).execute();
     }
+    await recountCallers(
+      trx,
+      userId,
+      rows.map(({remoteE164}) => remoteE164),
+    );
     return rows.length;
   }
 

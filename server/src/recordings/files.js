@@ -13,7 +13,7 @@ export function createFiles({db, storage, clock, settings}) {
 
   async function discard(executor, keys) {
     const due = {removeAfter: clock.now(), uploadingNode: null};
-    const rows = keys.filter(Boolean).map(key => ({key, ...due}));
+    const rows = [...new Set(keys)].filter(Boolean).map(key => ({key, ...due}));
     for (let from = 0; from < rows.length; from += 1000) {
       await executor
         .insertInto('looseFiles')

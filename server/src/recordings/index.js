@@ -1,4 +1,5 @@
 import {audioRoutes} from './audio.js';
+import {callerRoutes} from './callers.js';
 import {createDeletion} from './deletion.js';
 import {createExports} from './exports/index.js';
 import {createFiles} from './files.js';
@@ -32,6 +33,7 @@ export function createRecordings(context) {
 
     handlers: {
       ...recordingRoutes({...context, deletion}),
+      ...callerRoutes(context),
       ...audioRoutes(context),
       ...noteRoutes(context),
       ...transcriptRoutes(context),

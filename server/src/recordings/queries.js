@@ -99,23 +99,3 @@ export const findDetails = (db, {userId, id}) =>
 
 export const findListedIds = (db, {userId, ids}) =>
   listedOf(db, userId).select('id').where('id', '=', anyOf(ids)).execute();
-
-export const findCallers = (db, {userId, cursor, limit}) =>
-  db
-    .selectFrom(
-      listedOf(db, userId)
-        .select(({fn}) => [
-          'remoteE164',
-          fn.coalesce('remoteE164', sql`''`).as('id'),
-          fn.countAll().as('count'),
-          fn.max('startedAt').as('lastAt'),
-        ])
-        .groupBy('remoteE164')
-        .as('callers'),
-    )
-    .selectAll()
-    .where(isPast(cursor, 'lastAt', 'id'))
-    .orderBy('lastAt', 'desc')
-    .orderBy('id', 'desc')
-    .limit(limit)
-    .execute();

@@ -1,9 +1,6 @@
-import {z} from 'zod';
-import {e164Field} from '#contract';
 import {findNotes} from './notes.js';
 import {pageOf, readCursor} from './paging.js';
 import {
-  findCallers,
   findDetails,
   findListedIds,
   findRow,
@@ -16,9 +13,6 @@ import {indexRecording} from './search/entries.js';
 import {wordsColumn} from './search/keys.js';
 import {asDetails, asRecording} from './shapes.js';
 
-const CALLERS_PER_PAGE = 1000;
-const callerId = e164Field.or(z.literal(''));
-
 export function recordingRoutes({db, apps, deletion}) {
   return {
     async listRecordings({userId, query: {cursor, limit}}) {
@@ -29,19 +23,6 @@ export function recordingRoutes({db, apps, deletion}) {
       });
       const {rows, nextCursor} = pageOf(found, limit);
       return {recordings: rows.map(asRecording), nextCursor};
-    },
-
-    async listCallers({userId, query}) {
-      const found = await findCallers(db, {
-        userId,
-        cursor: readCursor(query.cursor, callerId),
-        limit: CALLERS_PER_PAGE + 1,
-      });
-      const {rows, nextCursor} = pageOf(found, CALLERS_PER_PAGE, 'lastAt');
-      return {
-        callers: rows.map(row => ({...row, lastAt: row.lastAt.toISOString()})),
-        nextCursor,
-      };
     },
 
     async readRecording({userId, params: {id}}) {

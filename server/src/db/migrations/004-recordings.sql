@@ -36,6 +36,15 @@ create index recordings_voicemail on recordings (user_id, started_at, id)
 create index recordings_unfinished on recordings (state) where state in ('live', 'processing');
 create index recordings_waiting on recordings (processing_since) where voices_key is not null;
 
+-- A tally of the listed recordings. A withheld number is the empty text.
+create table callers (
+  user_id uuid not null references users on delete cascade,
+  number text not null,
+  count integer not null default 0,
+  last_at timestamptz(3),
+  primary key (user_id, number)
+);
+
 create table segments (
   recording_id uuid not null references recordings on delete cascade,
   position integer not null,

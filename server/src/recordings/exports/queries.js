@@ -28,14 +28,13 @@ const tagNames = sql`array(
 )`;
 
 export async function* eachChosen(db, choice) {
-  for (let cursor = null; ;) {
-    const rows = await newestFirst(withDetails(chosen(db, choice)), cursor)
+  let cursor;
+  let rows;
+  do {
+    rows = await newestFirst(withDetails(chosen(db, choice)), cursor)
       .select(['audioKey', 'transcriptState', tagNames.as('tagNames')])
       .limit(ROWS_AT_ONCE)
       .execute();
-    if (rows.length === 0) {
-      return;
-    }
     const notes = await findNotes(
       db,
       rows.map(({id}) => id),
@@ -44,5 +43,5 @@ export async function* eachChosen(db, choice) {
       yield {...row, notes: notes.filter(note => note.recordingId === row.id)};
       cursor = {at: row.startedAt, id: row.id};
     }
-  }
+  } while (rows.length === ROWS_AT_ONCE);
 }

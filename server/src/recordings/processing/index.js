@@ -1,4 +1,5 @@
 import {idField, PROCESSING_TIMEOUT_SEC} from '#contract';
+import {recountCallers} from '../callers.js';
 import {notFound, updateRecording} from '../queries.js';
 import {indexRecording} from '../search/entries.js';
 import {createDrafts} from './drafts.js';
@@ -40,6 +41,7 @@ export function createProcessing(context) {
   async function clearAway(callId) {
     await jobs.get(callId)?.stop();
     jobs.delete(callId);
+    running.delete(callId);
     await drafts.remove(callId);
     await spool.remove(callId);
   }
@@ -86,6 +88,7 @@ export function createProcessing(context) {
       processingSince: clock.now(),
     }).executeTakeFirst();
     await indexRecording(trx, listed);
+    await recountCallers(trx, call.userId, [call.remoteE164]);
     return listed;
   }
 

@@ -28,8 +28,13 @@ export const shelvesBetween = (userId, {newest, oldest}) =>
 
 const wordKey = word => `w${word}`;
 const numberKey = digits => `n${digits}`;
+
+// The next word's initial rules out most false starts of a longer phrase.
 const pairKeys = words =>
-  words.slice(1).map((word, index) => `p${words[index]} ${word}`);
+  words.slice(1).map((word, index) => {
+    const [initial = ''] = words[index + 2] ?? '';
+    return `p${words[index]} ${word} ${initial}`;
+  });
 
 /** `columns` are the `wordsColumn` of each of the recording's texts. */
 export function keysOf(recording, columns) {
@@ -51,8 +56,12 @@ export function keysOf(recording, columns) {
 export function queryOn(shelf, {terms, digits}) {
   const quoted = key => `'${shelf}${key}'`;
   const inText = terms.map(({words, prefix}) => {
-    const keys = words.length > 1 ? pairKeys(words) : words.map(wordKey);
-    return keys.map(quoted).join('&') + (prefix ? ':*' : '');
+    if (words.length === 1) {
+      return quoted(wordKey(words[0])) + (prefix ? ':*' : '');
+    }
+    const pairs = pairKeys(words);
+    const last = pairs.pop();
+    return `${[...pairs, prefix ? last.trimEnd() : last].map(quoted).join('&')}:*`;
   });
   return inText.join('&') + (digits ? `|${quoted(numberKey(digits))}:*` : '');
 }
