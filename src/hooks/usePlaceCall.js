@@ -1,12 +1,12 @@
 import {onlineManager, useMutation} from '@tanstack/react-query';
-import {Linking} from 'react-native';
 import {isEmergencyNumber, Refusal} from '#contract';
+import {openPhoneDialer} from '../utils/device';
 import {useCallRefusal} from './useCallRefusal';
 import {useServices} from './useServices';
 
-async function openOwnDialer(digits) {
+async function callEmergency(digits) {
   try {
-    await Linking.openURL(`tel:${digits}`);
+    await openPhoneDialer(digits);
   } catch {
     throw new Error(`This device cannot call ${digits}. Use a phone.`);
   }
@@ -20,7 +20,7 @@ export function usePlaceCall() {
   const {mutate, isPending} = useMutation({
     async mutationFn(number) {
       if (isEmergencyNumber(number)) {
-        return openOwnDialer(number.replace(/\D/g, ''));
+        return callEmergency(number.replace(/\D/g, ''));
       }
       if (!onlineManager.isOnline()) {
         throw new Refusal('offline', 'No connection');

@@ -1,4 +1,4 @@
-import {formatDuration} from '#contract';
+import {formatDuration, RECONNECT_GRACE_SEC} from '#contract';
 
 const PHASES = {
   incoming: 'Incoming call',
@@ -48,7 +48,7 @@ export const alertsFor = (call, elapsedSec) =>
     call.reconnecting && {
       icon: 'wifi-sync',
       title: 'Reconnecting…',
-      message: 'They are still on the line.',
+      message: `The call is kept for ${RECONNECT_GRACE_SEC} seconds.`,
     },
     call.cut && {
       icon: 'timer-sand',

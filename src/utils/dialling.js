@@ -1,9 +1,11 @@
-import {formatIncompletePhoneNumber} from 'libphonenumber-js/max';
+import {
+  findPhoneNumbersInText,
+  formatIncompletePhoneNumber,
+} from 'libphonenumber-js/max';
 import {isEmergencyNumber, judgeDestination, toE164} from '#contract';
 
 const MOST_KEYS = 20;
-const CARRIER_CODE = /^[*#]|[*#]$|\*/;
-const SPELLED_TOLL_FREE = /^\W*1?\W*8\d\d[\s).-]+[\w\s.-]*[a-z]{3}[\w\s.-]*$/i;
+const CARRIER_CODE = /^\s*[*#]/;
 
 export const KEYPAD = [
   ['1', ''],
@@ -20,9 +22,6 @@ export const KEYPAD = [
   ['#', ''],
 ];
 
-const keyFor = letter =>
-  KEYPAD.find(([, letters]) => letters.includes(letter.toUpperCase()))[0];
-
 /** What a keypad could have typed of `text`. */
 export const keysIn = text =>
   text
@@ -31,20 +30,15 @@ export const keysIn = text =>
     .replace(/(?!^)\+/g, '')
     .slice(0, MOST_KEYS);
 
-// As in 1-800-FLOWERS. The network ignores letters past the tenth digit.
-const unspell = text =>
-  keysIn(text.replace(/[a-z]/gi, keyFor)).replace(/^\+?1/, '').slice(0, 10);
+function onlyNumberIn(prose) {
+  const found = findPhoneNumbersInText(prose, 'US');
+  return found.length === 1 ? found[0].number.number : null;
+}
 
 /** The keys that dial the number in a pasted text, without its label or extension. */
 export function keysForPasted(text) {
-  if (CARRIER_CODE.test(text.trim())) {
-    return keysIn(text);
-  }
-  const e164 = toE164(text);
-  if (e164) {
-    return e164.replace(/^\+1/, '');
-  }
-  return SPELLED_TOLL_FREE.test(text) ? unspell(text) : keysIn(text);
+  const e164 = !CARRIER_CODE.test(text) && (toE164(text) ?? onlyNumberIn(text));
+  return e164 ? e164.replace(/^\+1/, '') : keysIn(text);
 }
 
 export const showKeys = keys =>
@@ -52,18 +46,26 @@ export const showKeys = keys =>
     ? keys
     : formatIncompletePhoneNumber(keys, 'US');
 
+const extraCharacterIn = (longer, shorter) =>
+  longer
+    .split('')
+    .findIndex(
+      (_, at) => longer.slice(0, at) + longer.slice(at + 1) === shorter,
+    );
+
 /** The keys after the user has edited their formatted form into `text`. */
 export function keysAfterEdit(keys, text) {
   const shown = showKeys(keys);
-  if (Math.abs(text.length - shown.length) > 1) {
-    return keysForPasted(text);
-  }
-  if (text.length < shown.length && keysIn(text) === keys) {
+  const deletedAt = extraCharacterIn(shown, text);
+  if (deletedAt >= 0 && keysIn(text) === keys) {
     // A deleted bracket would come straight back, so the digit before it goes.
-    const gap = [...shown].findIndex((symbol, at) => symbol !== text[at]);
-    return keysIn(text.slice(0, gap)).slice(0, -1) + keysIn(text.slice(gap));
+    return (
+      keysIn(text.slice(0, deletedAt)).slice(0, -1) +
+      keysIn(text.slice(deletedAt))
+    );
   }
-  return keysIn(text);
+  const isKeystroke = deletedAt >= 0 || extraCharacterIn(text, shown) >= 0;
+  return isKeystroke ? keysIn(text) : keysForPasted(text);
 }
 
 /** The contract's verdicts, and `emergency` and `incomplete`. */

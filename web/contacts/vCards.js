@@ -3,7 +3,7 @@ import quotedPrintable from 'quoted-printable';
 
 const CARD_START = /^BEGIN:VCARD[ \t]*$/im;
 const CARD_END = /^END:VCARD/im;
-const SOFT_BROKEN_LINE = /^[^:\n]*QUOTED-PRINTABLE(?:.*=\n)+/gim;
+const SOFT_BROKEN_LINE = /^[^:\n]*QUOTED-PRINTABLE(?:.*= *\n)+/gim;
 const WANTED_LINE =
   /^((?:[\w-]+\.)?(?:FN|N|ORG|TEL|X-ABLabel))(;(?:"[^"\n]*"|[^:"\n])*)?:(.*)$/gim;
 const LABELS = {
@@ -16,7 +16,7 @@ const LABELS = {
 };
 
 const NOT_VCARD =
-  'This is not a vCard file. Export your contacts as vCard (.vcf) and choose that file.';
+  'This is not a vCard file in UTF-8. Export your contacts as vCard (.vcf) and choose that file.';
 const CUT_SHORT = 'This vCard file is cut short. Export your contacts again.';
 
 const bytesOf = text => Uint8Array.from(text, byte => byte.charCodeAt(0));
@@ -37,13 +37,13 @@ function decodeValue(parameters, value) {
   }
 }
 
-// The parser knows 3.0 and 4.0, where 2.1's `;CELL` is written `;TYPE=CELL`.
+// Exporters' parameters break the standard, and the parser, in many ways. Only their words matter here.
 function readProperty([, name, parameters = '', value]) {
-  const typed = parameters.replace(/;([^;="]+)(?=;|$)/g, ';TYPE=$1');
-  return ICAL.parse.property(
-    `${name}${typed.replace(/;+(?=;|$)/g, '')}:${decodeValue(parameters, value)}`,
+  const [field, {group}, , content] = ICAL.parse.property(
+    `${name}:${decodeValue(parameters, value)}`,
     ICAL.design.vcard3,
   );
+  return {field, group, content, types: parameters.toLowerCase().split(/\W+/)};
 }
 
 function readCard(text) {
@@ -51,14 +51,15 @@ function readCard(text) {
     throw new Error(CUT_SHORT);
   }
   const properties = Array.from(text.matchAll(WANTED_LINE), readProperty);
-  const all = wanted => properties.filter(([name]) => name === wanted);
-  const partsOf = wanted => [all(wanted)[0]?.[3] ?? ''].flat();
+  const all = wanted => properties.filter(({field}) => field === wanted);
+  const partsOf = wanted => [all(wanted)[0]?.content ?? ''].flat();
 
-  function labelOf({type = [], group}) {
-    const types = [type].flat().map(each => each.toLowerCase());
-    const custom = all('x-ablabel').find(([, own]) => own.group === group);
+  function labelOf({types, group}) {
+    const custom = all('x-ablabel').find(own => own.group === group);
     return custom
-      ? custom[3].replace(/^_\$!<(.*)>!\$_$/, (_, word) => word.toLowerCase())
+      ? custom.content.replace(/^_\$!<(.*)>!\$_$/, (_, word) =>
+          word.toLowerCase(),
+        )
       : (LABELS[Object.keys(LABELS).find(key => types.includes(key))] ??
           'other');
   }
@@ -70,9 +71,9 @@ function readCard(text) {
     middleName,
     familyName,
     company: String(partsOf('org')[0]),
-    phoneNumbers: all('tel').map(([, parameters, , number]) => ({
-      label: labelOf(parameters),
-      number,
+    phoneNumbers: all('tel').map(phone => ({
+      label: labelOf(phone),
+      number: phone.content,
     })),
   };
 }
@@ -84,7 +85,7 @@ export function readVCards(bytes) {
     .decode(Uint16Array.from(bytes))
     .replaceAll('\xef\xbb\xbf', '')
     .replace(/\r+\n?/g, '\n')
-    .replace(SOFT_BROKEN_LINE, line => line.replaceAll('=\n', ''))
+    .replace(SOFT_BROKEN_LINE, line => line.replace(/[=] *\n/g, ''))
     .replace(/\n[ \t]/g, '')
     .split(CARD_START);
   if (cards.length === 0) {

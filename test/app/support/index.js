@@ -24,8 +24,8 @@ export async function quitApp() {
   if (running) {
     await running.view?.unmountAsync();
     running.stop();
+    running.callListeners.forEach(listener => listener.remove());
     running = null;
-    DeviceEventEmitter.removeAllListeners('SaidsoCallsButton');
     phone.player.endProcess();
   }
 }
@@ -34,7 +34,12 @@ afterEach(quitApp);
 /** Starts the app with no screen, as Android does after a reboot. */
 export async function startInBackground(services) {
   await quitApp();
-  running = createApp({callService: createPhoneCallService(), ...services});
+  // The call service listens to the phone for as long as its process lives.
+  const listen = jest.spyOn(DeviceEventEmitter, 'addListener');
+  const callService = createPhoneCallService();
+  const callListeners = listen.mock.results.map(({value}) => value);
+  listen.mockRestore();
+  running = {...createApp({callService, ...services}), callListeners};
   await running.ready;
   return running;
 }

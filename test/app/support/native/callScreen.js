@@ -31,6 +31,7 @@ const action = (event, change) => (callUUID, value) => {
 const answer = action('RNCallKeepPerformAnswerCallAction', call => {
   // Android goes on ringing until the app says that the call is active.
   call.state = onIos ? 'active' : call.state;
+  sendEvent('RNCallKeepDidActivateAudioSession');
 });
 const end = action('RNCallKeepPerformEndCallAction', set({call: null}));
 const mute = action('RNCallKeepDidPerformSetMutedCallAction', (call, muted) => {

@@ -39,6 +39,7 @@ webRtc.native = nativeModule('WebRTCModule', {
   },
   mediaStreamRemoveTrack() {},
   mediaStreamRelease() {},
+  audioSessionDidActivate() {},
 
   peerConnectionInit(configuration, id) {
     peers.set(id, {network: network.type, packetsReceived: 0});

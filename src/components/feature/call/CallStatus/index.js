@@ -7,6 +7,8 @@ import {alertsFor, statusOf} from '../../../../utils/callWords';
 import {AppText, Banner} from '../../../common';
 import {styles} from './style';
 
+const LONG_NAME = 18;
+
 /** Who is on the line, for how long, and anything that has gone wrong. */
 export function CallStatus({call, name}) {
   const short = useWindowDimensions().height < sizes.tallScreen;
@@ -21,8 +23,8 @@ export function CallStatus({call, name}) {
         heading
         center
         aria-level={1}
-        variant={short ? 'title' : 'display'}
-        numberOfLines={2}>
+        variant={short || name?.length > LONG_NAME ? 'title' : 'display'}
+        numberOfLines={short ? 2 : 3}>
         {name ?? number}
       </AppText>
       {name && !call.connectedAt && (

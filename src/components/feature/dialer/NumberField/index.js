@@ -1,4 +1,4 @@
-import {TextInput, View} from 'react-native';
+import {Platform, TextInput, View} from 'react-native';
 import {formatNumber} from '#contract';
 import {colors} from '../../../../constants/theme';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
@@ -7,11 +7,19 @@ import {AppText} from '../../../common';
 import {styles} from './style';
 
 const UNSUPPORTED = 'Destination not supported';
+const EMERGENCY_ROUTE =
+  Platform.OS === 'web'
+    ? 'Call from a phone.'
+    : 'This opens your phone’s own dialer.';
 const LONGEST_AT_FULL_SIZE = 14;
 
-function hintFor({verdict, region, reason}, ownE164, name) {
+function hintFor({destination, ownE164, online}, name) {
+  const {verdict, region, reason} = destination;
   if (verdict === 'emergency') {
-    return 'Opens your phone’s own dialer. Saidso does not carry emergency calls.';
+    return `Saidso does not carry emergency calls. ${EMERGENCY_ROUTE}`;
+  }
+  if (!reason && !online) {
+    return 'Calling is off until you are back online.';
   }
   if (reason || !ownE164) {
     return reason;
@@ -22,7 +30,7 @@ function hintFor({verdict, region, reason}, ownE164, name) {
 
 /** A real field, for pasting and editing, that leaves typing to the keypad. */
 export function NumberField({dialer, name}) {
-  const {keys, destination, ownE164} = dialer;
+  const {keys, destination} = dialer;
   const shown = showKeys(keys);
   const refused = destination.verdict === 'refused';
   useAnnouncement(refused && `${UNSUPPORTED}. ${destination.reason}`);
@@ -54,7 +62,7 @@ export function NumberField({dialer, name}) {
           </AppText>
         )}
         <AppText center variant="caption" numberOfLines={name ? 2 : undefined}>
-          {hintFor(destination, ownE164, name)}
+          {hintFor(dialer, name)}
         </AppText>
       </View>
     </View>

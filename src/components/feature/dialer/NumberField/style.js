@@ -10,6 +10,7 @@ export const styles = StyleSheet.create({
     color: colors.text,
     textAlign: 'center',
     // The caret shows the focus.
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   smaller: {fontSize: type.title.fontSize},

@@ -1,0 +1,4 @@
+// Each test file loads the whole app anew, so these share one.
+import './calling/dialer';
+import './calling/incoming';
+import './calling/talking';
