@@ -5,10 +5,45 @@ const EMERGENCY_NUMBERS = ['911', '112', '988'];
 
 export const UNKNOWN_CALLER = 'Unknown caller';
 
+const plain = text =>
+  text.replace(DIRECTION_MARKS, '').normalize('NFKC').trim();
+
+const KEYPAD = ['ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
+
+// Letters past the seventh only finish the word.
+const spellOut = word =>
+  word
+    .replace(/[.-]/g, '')
+    .slice(0, 7)
+    .replace(
+      /[A-Z]/g,
+      letter => 2 + KEYPAD.findIndex(key => key.includes(letter)),
+    );
+
+// Spellings in address books and on web pages that libphonenumber does not read.
+const RESPELLINGS = [
+  [/^tel:%2B/i, '+'],
+  [/[·•_]/g, ' '],
+  // Keys to press once connected, after a pause or a wait.
+  [/(\d{4})\s*[,;pw][\d\s,;pw*#]+$/i, '$1'],
+  [/^00/, '+'],
+  // Mexico without its plus, or with a prefix that it dropped in 2019.
+  [/^(?:\+|011)?\s*52[\s(-]*(?:0?1)?[\s()-]*(?=(?:\d[\s().-]*){10}$)/, '+52'],
+  // 1-800-FLOWERS
+  [
+    /^((?:\+?1[ .-]?)?8\d\d[.-])(?=[\d.-]{0,5}[A-Z])([A-Z\d.-]{7,})$/,
+    (_, areaCode, word) => areaCode + spellOut(word),
+  ],
+];
+
 /** Reads a number however it was typed, pasted or saved; +1 is assumed. */
 export const parseNumber = text =>
   parsePhoneNumberFromString(
-    text.replace(DIRECTION_MARKS, '').normalize('NFKC'),
+    RESPELLINGS.reduce(
+      (spelling, [pattern, replacement]) =>
+        spelling.replace(pattern, replacement),
+      plain(text),
+    ),
     'US',
   );
 
@@ -41,4 +76,4 @@ export function formatNumber(e164) {
 }
 
 export const isEmergencyNumber = text =>
-  EMERGENCY_NUMBERS.includes(text.replace(/\D/g, ''));
+  EMERGENCY_NUMBERS.includes(plain(text).replace(/\D/g, ''));

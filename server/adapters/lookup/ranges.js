@@ -1,4 +1,4 @@
-import {parse} from 'csv-parse/sync';
+import Papa from 'papaparse';
 import {foldText} from '#contract';
 
 const LINE_TYPES = new Map([
@@ -30,13 +30,14 @@ function findColumns(header) {
   return columns;
 }
 
-function readRange(cells, columns) {
+function readRange(cells, columns, line) {
+  const fault = message => new Error(`Line ${line}: ${message}`);
   const cell = name => cells[columns.get(name)]?.trim() ?? '';
 
   function digitsIn(name) {
     const [, whole] = WHOLE_NUMBER.exec(cell(name)) ?? [];
     if (!whole) {
-      throw new Error(
+      throw fault(
         `${name} is "${cell(name)}", not a whole number written in full.`,
       );
     }
@@ -51,7 +52,7 @@ function readRange(cells, columns) {
         ? digitsIn('NIR') + digitsIn('SERIE') + digits.padStart(4, '0')
         : digits;
     if (number.length !== 10) {
-      throw new Error(`${name} gives ${number}, which is not ten digits.`);
+      throw fault(`${name} gives ${number}, which is not ten digits.`);
     }
     return Number(number);
   }
@@ -59,15 +60,13 @@ function readRange(cells, columns) {
   const first = bound('NUMERACION_INICIAL');
   const last = bound('NUMERACION_FINAL');
   if (last < first) {
-    throw new Error('The range ends before it begins.');
+    throw fault('The range ends before it begins.');
   }
   const lineType = LINE_TYPES.get(cell('MODALIDAD').toUpperCase());
   if (!lineType) {
-    throw new Error(
-      `MODALIDAD is "${cell('MODALIDAD')}", not FIJO, CPP or MPP.`,
-    );
+    throw fault(`MODALIDAD is "${cell('MODALIDAD')}", not FIJO, CPP or MPP.`);
   }
-  return {first, last, lineType};
+  return {first, last, lineType, line};
 }
 
 /**
@@ -82,26 +81,21 @@ export function readRanges(text) {
       'It has no MODALIDAD column. Use the CSV file itself, unzipped and in UTF-8.',
     );
   }
-  const linesAbove = text.slice(0, header.index).split('\n').length - 1;
+  const ranges = [];
+  let line = text.slice(0, header.index).split('\n').length - 1;
   let columns;
-  return parse(text.slice(header.index), {
+  Papa.parse(text.slice(header.index).replace(/\r\n?/g, '\n'), {
     delimiter: DELIMITER.exec(header[0])?.[0],
-    record_delimiter: ['\r\n', '\n', '\r'],
-    relax_column_count: true,
-    relax_quotes: true,
-    ltrim: true,
-    skip_records_with_empty_values: true,
-    on_record(cells, {lines}) {
+    step({data: cells, errors: [malformed]}) {
+      line += 1;
       if (!columns) {
         columns = findColumns(cells);
-        return null;
-      }
-      const line = linesAbove + lines;
-      try {
-        return {...readRange(cells, columns), line};
-      } catch (error) {
-        throw new Error(`Line ${line}: ${error.message}`);
+      } else if (malformed) {
+        throw new Error(`Line ${line}: ${malformed.message}.`);
+      } else if (cells.some(cell => cell.trim())) {
+        ranges.push(readRange(cells, columns, line));
       }
     },
   });
+  return ranges;
 }
