@@ -1,6 +1,8 @@
-import {useMutation} from '@tanstack/react-query';
+import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {CATALOGUE, describeAmount} from '#contract';
+import {accountQuery} from '../api/account';
 import {quotePurchase} from '../api/billing';
+import {hasWaiting} from '../utils/offers';
 import {usePlan} from './usePlan';
 import {useServices} from './useServices';
 import {useSheet} from './useSheet';
@@ -18,9 +20,19 @@ const PACK_WITHOUT_PLAN = {
   confirmLabel: 'Buy anyway',
 };
 
+function describeResult(product, plan) {
+  if (hasWaiting(plan, product.kind)) {
+    return 'Your purchase is kept until you confirm the switch';
+  }
+  return product.kind === 'subscription'
+    ? 'You are on the monthly plan'
+    : `${describeAmount(product)} added`;
+}
+
 /** A mutation that takes a product through confirmation and the store. Its result is whether it was bought. */
 export function useCheckout() {
   const {billingService} = useServices();
+  const queryClient = useQueryClient();
   const plan = usePlan();
   const openSheet = useSheet();
   const {showToast} = useToast();
@@ -34,7 +46,7 @@ export function useCheckout() {
       return openSheet('forfeit', {title: 'Switch plans?', productId, forfeit});
     }
     const isUnusable =
-      CATALOGUE[productId].kind === 'pack' && plan.kind !== 'subscription';
+      CATALOGUE[productId].kind === 'pack' && plan?.kind !== 'subscription';
     return !isUnusable || openSheet('confirm', PACK_WITHOUT_PLAN);
   }
 
@@ -47,12 +59,8 @@ export function useCheckout() {
       throw new Error(UNFINISHED);
     }
     if (status === 'ok') {
-      const product = CATALOGUE[productId];
-      showToast(
-        product.kind === 'subscription'
-          ? 'You are on the monthly plan'
-          : `${describeAmount(product)} added`,
-      );
+      const account = queryClient.getQueryData(accountQuery.queryKey);
+      showToast(describeResult(CATALOGUE[productId], account?.plan));
     }
     return status === 'ok';
   }

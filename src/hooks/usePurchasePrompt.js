@@ -18,6 +18,7 @@ export function usePurchasePrompt() {
       plan?.refusal && whyEmpty(plan),
       plan?.refusal === 'subscribe' &&
         `You still have ${describeAmount({minutes: plan.packMinutes})} from packs, for use while you subscribe.`,
+      kinds.length > 1 && 'Subscribe, or pay as you go.',
       ...kinds.map(kind => OFFERS[kind].terms),
     ];
     const bought = await openSheet('offers', {

@@ -38,13 +38,13 @@ export function describeProduct(productId) {
   };
 }
 
-/** Nobody is sold a subscription that they have already paid for. */
-export function kindsOnOffer(plan) {
-  const hasPaid =
-    plan.kind === 'subscription' ||
-    plan.waitingProducts.some(id => CATALOGUE[id].kind === 'subscription');
-  return hasPaid ? ['pack', 'credit'] : ['subscription', 'credit', 'pack'];
-}
+export const kindsOnOffer = plan =>
+  plan.kind === 'subscription'
+    ? ['pack', 'credit']
+    : ['subscription', 'credit', 'pack'];
+
+export const hasWaiting = (plan, kind) =>
+  plan?.waitingProducts.some(id => CATALOGUE[id].kind === kind);
 
 /** What gets this account more talk time. `code` is the refusal that it met, if any. */
 export function remedyFor(plan, code = plan?.refusal) {

@@ -2,10 +2,12 @@ import {useQuery} from '@tanstack/react-query';
 import {pricesQuery} from '../../../../api/billing';
 import {useCheckout} from '../../../../hooks/useCheckout';
 import {useOnline} from '../../../../hooks/useOnline';
+import {usePlan} from '../../../../hooks/usePlan';
 import {useServices} from '../../../../hooks/useServices';
 import {useSheet} from '../../../../hooks/useSheet';
 import {
   describeProduct,
+  hasWaiting,
   OFFERS,
   productsOfKind,
 } from '../../../../utils/offers';
@@ -21,6 +23,7 @@ export function OfferList({kinds, folded, onBought}) {
     isLoading,
     refetch,
   } = useQuery(pricesQuery(billingService));
+  const plan = usePlan();
   const checkout = useCheckout();
   const openSheet = useSheet();
   const disabled = !useOnline() || !prices || checkout.isPending;
@@ -47,6 +50,10 @@ export function OfferList({kinds, folded, onBought}) {
   }
 
   function cardsOf(kind) {
+    // What is paid for and waiting is not sold again.
+    if (hasWaiting(plan, kind)) {
+      return [];
+    }
     const productIds = productsOfKind(kind).filter(id => !prices || prices[id]);
     const {title, detail, terms} = OFFERS[kind];
     if (folded && productIds.length > 1) {
