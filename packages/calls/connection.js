@@ -1,11 +1,20 @@
 import {serverMessage, SOCKET_PATH, SOCKET_UNAUTHORIZED} from '#contract';
 
 const PACES = {
-  idle: {pingAfterMs: 25000, replyWithinMs: 10000, longestRetryMs: 10000},
-  inCall: {pingAfterMs: 2000, replyWithinMs: 4000, longestRetryMs: 500},
+  idle: {
+    pingAfterMs: 25000,
+    replyWithinMs: 10000,
+    checkWithinMs: 2000,
+    longestRetryMs: 10000,
+  },
+  inCall: {
+    pingAfterMs: 2000,
+    replyWithinMs: 4000,
+    checkWithinMs: 800,
+    longestRetryMs: 500,
+  },
 };
 const FIRST_RETRY_MS = 100;
-const QUICK_REPLY_MS = 800;
 
 // A newer server may send what this app does not know.
 function parse(data) {
@@ -128,7 +137,7 @@ export function openConnection({
     if (!isReady) {
       open();
     } else if (waiters.length === 1) {
-      ping(QUICK_REPLY_MS);
+      ping(pace.checkWithinMs);
     }
     return answered;
   }

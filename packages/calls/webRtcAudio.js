@@ -1,4 +1,4 @@
-import {noMicrophone} from './failures.js';
+import {openMicrophone} from './microphone.js';
 
 /**
  * One call's microphone and its connection to the server.
@@ -11,14 +11,6 @@ import {noMicrophone} from './failures.js';
  * @property {() => void} close
  */
 
-async function openMicrophone(mediaDevices) {
-  try {
-    return await mediaDevices.getUserMedia({audio: true});
-  } catch {
-    throw noMicrophone();
-  }
-}
-
 /**
  * Audio over the standard WebRTC API, which browsers and react-native-webrtc share.
  *
@@ -27,8 +19,7 @@ async function openMicrophone(mediaDevices) {
 export const createWebRtcAudio =
   ({RTCPeerConnection, mediaDevices, onRemoteTrack}) =>
   async () => {
-    const stream = await openMicrophone(mediaDevices);
-    const [microphone] = stream.getAudioTracks();
+    const microphone = await openMicrophone(mediaDevices);
     let peer = null;
 
     return {
@@ -39,7 +30,7 @@ export const createWebRtcAudio =
         const opened = new RTCPeerConnection({iceServers: []});
         peer = opened;
         opened.ontrack = ({track}) => onRemoteTrack?.(track);
-        opened.addTrack(microphone, stream);
+        microphone.sendOver(opened);
         const offer = await opened.createOffer();
         await opened.setLocalDescription(offer);
         return offer.sdp;
@@ -53,15 +44,11 @@ export const createWebRtcAudio =
         return Number(inbound?.packetsReceived ?? 0);
       },
 
-      setMuted(muted) {
-        microphone.enabled = !muted;
-      },
+      setMuted: microphone.setMuted,
 
       close() {
         peer?.close();
-        microphone.stop();
-        // On a phone, only this frees the native track.
-        stream.release?.();
+        microphone.close();
       },
     };
   };

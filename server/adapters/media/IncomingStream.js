@@ -3,6 +3,7 @@ import {samplesOfMs} from './samples.js';
 const REMEMBERED_PACKETS = 256;
 const LONGEST_DROPOUT_PACKETS = 3000;
 const LATEST_PACKET = samplesOfMs(10000);
+const LONGEST_STALL = samplesOfMs(3000);
 const JITTER_ALLOWANCE = samplesOfMs(200);
 
 /**
@@ -38,13 +39,16 @@ export class IncomingStream {
     const elapsed = now - this.#newestAt;
     const late = packets <= 0;
     const skipped = samples - newest.payload.length;
+    // Some senders stop their clock along with their packets.
+    const longestDelay = packet.marker ? JITTER_ALLOWANCE : LONGEST_STALL;
     const fits = late
       ? packets > -REMEMBERED_PACKETS &&
         samples <= 0 &&
         samples > -LATEST_PACKET
       : packets < LONGEST_DROPOUT_PACKETS &&
         skipped >= 0 &&
-        skipped <= elapsed + JITTER_ALLOWANCE;
+        skipped <= elapsed + JITTER_ALLOWANCE &&
+        elapsed - samples <= longestDelay;
     if (!fits) {
       return this.#beginRun(packet, now);
     }

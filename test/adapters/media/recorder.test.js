@@ -95,6 +95,15 @@ test('a sender that stops in its silences keeps their length', () => {
   assert.deepEqual(whenHeard(them, 1130), [{startSec: 2, endSec: 3}]);
 });
 
+test('a sender that stops its clock during a hold comes back at the right time', () => {
+  const packets = packetsOf(SPEECH).map(
+    from(100, ({at}) => ({at: at + 5 * SAMPLE_RATE})),
+  );
+  assert.deepEqual(whenHeard(record(packets, 9).them, 1130), [
+    {startSec: 7, endSec: 8},
+  ]);
+});
+
 test('words held up for seconds are kept, and the side is back in step after its next silence', () => {
   const audio = joinAudio([SPEECH, silence(7), tone(1500, 1)]);
   const packets = packetsOf(audio).map(

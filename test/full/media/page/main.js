@@ -1,7 +1,7 @@
 import {createBrowserCallService} from '../../../../packages/calls/browser/index.js';
 
-// Notes each audio element and tone that the service makes, to tell what it plays.
-const made = {Audio: [], AudioBufferSourceNode: []};
+// Notes what the service makes, to tell what it plays and to reach its microphone.
+const made = {Audio: [], AudioBufferSourceNode: [], RTCPeerConnection: []};
 for (const [name, instances] of Object.entries(made)) {
   window[name] = new Proxy(window[name], {
     construct(Type, values) {
@@ -36,4 +36,15 @@ async function loudestPitch() {
 const isSoundingTone = () =>
   made.AudioBufferSourceNode.some(({context}) => context.state === 'running');
 
-Object.assign(window, {service, loudestPitch, isSoundingTone});
+function unplugMicrophone() {
+  const [{track}] = made.RTCPeerConnection.at(-1).getSenders();
+  track.stop();
+  track.dispatchEvent(new Event('ended'));
+}
+
+Object.assign(window, {
+  service,
+  unplugMicrophone,
+  loudestPitch,
+  isSoundingTone,
+});
