@@ -46,6 +46,7 @@ Saidso is running. Open these two pages side by side:
 
 Sign in to the app as (415) 555-0142. Your code arrives on the other phone,
 which can then call you. No call or text leaves this machine. Ctrl+C stops.
+Firefox carries no audio over 127.0.0.1: use SAIDSO_WEBRTC_HOST=0.0.0.0 npm start.
 `);
 if (host !== '127.0.0.1') {
   console.log(
@@ -62,7 +63,7 @@ async function serve() {
   const settings = readSettings(NEEDED_TO_SERVE, {
     SAIDSO_DATA_DIR: join(DEV_FOLDER, 'data'),
     SAIDSO_HTTP_LISTEN: `${host}:${await usualOrFreePort(8080, host)}`,
-    SAIDSO_WEBRTC_HOST: host,
+
     SAIDSO_SIP_LISTEN: '127.0.0.1:0',
     SAIDSO_TRUNK_URL: carrier.trunkUrl,
     SAIDSO_SMS_URL: carrier.smsUrl,
@@ -71,6 +72,7 @@ async function serve() {
     SAIDSO_LINES: lineNumbers(100).join(),
     SAIDSO_MEXICO_PLAN: MADE_UP_PLAN,
     // No other setting is passed on, so this can never reach a real database or trunk.
+    SAIDSO_WEBRTC_HOST: process.env.SAIDSO_WEBRTC_HOST ?? host,
     SAIDSO_SPEECH_MODEL: process.env.SAIDSO_SPEECH_MODEL,
     XDG_CACHE_HOME: process.env.XDG_CACHE_HOME,
   });

@@ -1,9 +1,11 @@
 import {existsSync} from 'node:fs';
 import {statfs} from 'node:fs/promises';
 import {join} from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'kysely';
 
 const LOW_DISK_GB = 2;
+const MODEL_LOAD_MS = 15000;
 
 const fine = text => ({verdict: 'ok', text});
 const worthKnowing = text => ({verdict: 'note', text});
@@ -14,7 +16,13 @@ const answers = (text, whenUnset) => async service => {
   return service ? fine(text) : worthKnowing(whenUnset);
 };
 
-function examineModel(speech, {speechModel}) {
+async function examineModel(speech, {speechModel}) {
+  if (speech.status().state === 'loading') {
+    await Promise.race([
+      new Promise(resolve => speech.onStatus(resolve)),
+      sleep(MODEL_LOAD_MS),
+    ]);
+  }
   const {state, progress, problem} = speech.status();
   if (state === 'ready') {
     return fine('The model is loaded.');
@@ -72,7 +80,7 @@ const CHECKS = [
     'Trunk',
     'trunk',
     answers('It answers.'),
-    'Check SAIDSO_TRUNK_URL, and that the carrier and the firewall let this host’s SIP through.',
+    'The setting is SAIDSO_TRUNK_URL.',
   ],
   [
     'SMS',

@@ -10,7 +10,7 @@ import {freePort} from './ports.js';
 import {scratchFolder} from './scratch.js';
 import {environmentFor, signInThrough} from './stack.js';
 
-const SAIDSO = [
+export const SAIDSO = [
   process.execPath,
   join(import.meta.dirname, '../../server/bin/saidso.js'),
 ];

@@ -17,7 +17,8 @@ async function listenOn(port) {
  * restart. A twin port stays open as this process's claim on it.
  */
 export async function freePort() {
-  const port = FIRST + randomInt(COUNT);
+  // baresip and sipp also take the next two.
+  const port = FIRST + 4 * randomInt(COUNT / 4);
   try {
     await listenOn(port + COUNT);
     await once((await listenOn(port)).close(), 'close');

@@ -13,7 +13,8 @@ import {testLog as log} from './log.js';
 import {lineNumbers, userNumber} from './numbers.js';
 import {scratchFolder} from './scratch.js';
 
-const DEV_WEB_FOLDER = join(import.meta.dirname, '../../.dev/web');
+export const WEB_FOLDER =
+  process.env.SAIDSO_TEST_WEB ?? join(import.meta.dirname, '../../.dev/web');
 
 export const environmentFor = (carrier, dataDir) => ({
   PATH: process.env.PATH,
@@ -50,7 +51,7 @@ export async function startStack({
   environment,
   adapters,
   realSpeech,
-  webFolder = process.env.SAIDSO_TEST_WEB ?? DEV_WEB_FOLDER,
+  webFolder = WEB_FOLDER,
 } = {}) {
   const dataDir = scratchFolder();
   await seedDataFolder(dataDir);

@@ -31,12 +31,27 @@ export async function createHttp({
   settings,
   log,
 }) {
+  function refuse(error, request, reply) {
+    const refusal = refusalFor(error);
+    if (refusal !== error && refusal.status >= 500) {
+      log.error(
+        {err: error, route: request.routeOptions.url},
+        'A request failed',
+      );
+    }
+    if (refusal.details.retryAfterSec) {
+      reply.header('retry-after', refusal.details.retryAfterSec);
+    }
+    reply.code(refusal.status).type('application/json').send(refusal.toJSON());
+  }
+
   // Fastify's own request log is off: it prints addresses, and so signed links.
   const app = Fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: 30000,
     trustProxy: settings.trustedProxies,
     forceCloseConnections: true,
+    frameworkErrors: refuse,
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
@@ -50,31 +65,22 @@ export async function createHttp({
       text === '' ? done(null) : parseJson(request, text, done),
   );
 
-  app.setErrorHandler((error, request, reply) => {
-    const refusal = refusalFor(error);
-    if (refusal !== error && refusal.status >= 500) {
-      log.error(
-        {err: error, route: request.routeOptions.url},
-        'A request failed',
-      );
-    }
-    if (refusal.details.retryAfterSec) {
-      reply.header('retry-after', refusal.details.retryAfterSec);
-    }
-    reply.code(refusal.status).type('application/json').send(refusal.toJSON());
-  });
+  app.setErrorHandler(refuse);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is nothing at this address.');
   });
 
   await app.register(helmet, {contentSecurityPolicy});
   await app.register(rateLimit, {
+    global: false,
     max: settings.requestsPerMinute,
     errorResponseBuilder: (request, {ttl}) =>
       new Refusal('rate_limited', undefined, {
         retryAfterSec: Math.ceil(ttl / 1000),
       }),
   });
+  // As a hook of the whole server, it also counts requests that have no valid token.
+  app.addHook('onRequest', app.rateLimit());
   await app.register(websocket, {
     options: {maxPayload: MAX_SOCKET_MESSAGE_BYTES},
   });

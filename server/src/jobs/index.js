@@ -22,12 +22,13 @@ export async function startJobs({pool, log}) {
   });
   boss.on('error', error => log.warn({err: error}, 'The job queue failed'));
   await boss.start();
-  const workerIds = new Map();
+  const workers = new Set();
 
   /** A failed job is retried until it succeeds, unless `options` says otherwise. */
   const define = (name, options) =>
     boss.createQueue(name, {...RETRYING, ...options});
 
+  /** Resolves with a function that stops taking these jobs. */
   async function work(name, handle) {
     const id = await boss.work(name, async ([job]) => {
       try {
@@ -37,7 +38,12 @@ export async function startJobs({pool, log}) {
         throw error;
       }
     });
-    workerIds.set(name, [...(workerIds.get(name) ?? []), id]);
+    const worker = {name, id};
+    workers.add(worker);
+    return () => {
+      workers.delete(worker);
+      return boss.offWork({id});
+    };
   }
 
   return {
@@ -46,7 +52,9 @@ export async function startJobs({pool, log}) {
 
     async send(name, data, options = {}) {
       await boss.send(name, data, options);
-      workerIds.get(name)?.forEach(id => boss.notifyWorker(id));
+      [...workers]
+        .filter(worker => worker.name === name)
+        .forEach(({id}) => boss.notifyWorker(id));
     },
 
     /** Runs `handle` on one node at each tick of `cron`. */

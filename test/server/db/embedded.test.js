@@ -1,0 +1,51 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import {syncBuiltinESMExports} from 'node:module';
+import {join} from 'node:path';
+import {test} from 'node:test';
+import {sql} from 'kysely';
+import {openFolder} from '../../../server/src/db/durableFolder.js';
+import {openDatabase} from '../../../server/src/db/index.js';
+import {seedDataFolder} from '../../support/database.js';
+import {testLog as log} from '../../support/log.js';
+import {scratchFolder} from '../../support/scratch.js';
+
+const folder = await seedDataFolder(scratchFolder());
+
+test('a commit reaches the disk before it returns', async t => {
+  const engine = await openFolder(folder);
+  t.after(() => engine.close());
+  const fsync = t.mock.method(fs, 'fsyncSync');
+  syncBuiltinESMExports();
+  await engine.query("insert into spent_trials values ('a')");
+  assert.ok(fsync.mock.callCount() > 0);
+});
+
+test('a query leaves the event loop free, and a second opener is turned away', async t => {
+  const {db, close} = await openDatabase({folder, log});
+  t.after(close);
+  const query = sql`select count(*) from generate_series(1, 500000)`.execute(
+    db,
+  );
+  assert.equal(
+    await Promise.race([
+      query,
+      new Promise(resolve => setImmediate(resolve, 'free')),
+    ]),
+    'free',
+  );
+  assert.deepEqual((await query).rows, [{count: 500000}]);
+  await assert.rejects(
+    openDatabase({folder, log}),
+    /Another Saidso process is using/,
+  );
+});
+
+test('a folder of another PostgreSQL major is refused with the way out', async () => {
+  const other = scratchFolder();
+  fs.writeFileSync(join(other, 'PG_VERSION'), '17\n');
+  await assert.rejects(
+    openDatabase({folder: other, log}),
+    /holds PostgreSQL 17 data.*saidso backup/,
+  );
+});
