@@ -17,6 +17,9 @@ export const OPEN_MODE = 0o600;
 export const SEALED_MODE = 0o400;
 
 const SIGNATURE = 'Saidso spool v1\n';
+const PCM_OF_BYTE = Int16Array.from({length: 256}, (_, byte) =>
+  decodeSample(byte ^ SILENCE),
+);
 const gapOffset = index => SIGNATURE.length + index * 8;
 
 export function spoolPath(folder, callId) {
@@ -73,18 +76,15 @@ export function placeTrack(frames, track, at, audio) {
   }
 }
 
-function decodeTrack(frames, track) {
-  const samples = new Int16Array(frames.length / FRAME_BYTES);
-  for (let index = 0; index < samples.length; index += 1) {
-    samples[index] = decodeSample(
-      frames[index * FRAME_BYTES + track] ^ SILENCE,
-    );
+export function decodeFrames(frames) {
+  const length = frames.length / FRAME_BYTES;
+  const [them, me, prompts] = Object.keys(TRACKS).map(
+    () => new Int16Array(length),
+  );
+  for (let index = 0, offset = 0; index < length; index += 1) {
+    them[index] = PCM_OF_BYTE[frames[offset++]];
+    me[index] = PCM_OF_BYTE[frames[offset++]];
+    prompts[index] = PCM_OF_BYTE[frames[offset++]];
   }
-  return samples;
+  return {them, me, prompts};
 }
-
-export const decodeFrames = frames => ({
-  them: decodeTrack(frames, TRACKS.them),
-  me: decodeTrack(frames, TRACKS.me),
-  prompts: decodeTrack(frames, TRACKS.prompts),
-});

@@ -17,7 +17,7 @@ import {
 } from './format.js';
 
 const BLOCK_SAMPLES = 2 * SAMPLE_RATE;
-const LOOK_EVERY_MS = 500;
+const LOOK_EVERY_MS = 1000;
 
 async function readAt(file, position, length) {
   const bytes = Buffer.alloc(length);
