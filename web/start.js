@@ -5,6 +5,7 @@ import {createApp} from '../src/App';
 import {playbackService} from '../src/player/playbackService';
 import {browserName} from './browserName.js';
 import {notifyOfCalls} from './callNotifications.js';
+import {forgetContactsAtSignOut} from './contacts/forgetAtSignOut.js';
 import {offerUpdates} from './updates.js';
 
 const loadFonts = () =>
@@ -19,10 +20,11 @@ const loadFonts = () =>
 export async function startInBrowser(services) {
   const fontsLoaded = loadFonts();
   TrackPlayer.registerPlaybackService(() => playbackService);
-  const {App, ready} = createApp({
+  const {App, store, ready} = createApp({
     ...services,
     deviceName: browserName(navigator.userAgent),
   });
+  forgetContactsAtSignOut(store);
   notifyOfCalls(services.callService);
 
   await Promise.all([fontsLoaded, ready]);

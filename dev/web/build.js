@@ -1,3 +1,4 @@
+import {rm} from 'node:fs/promises';
 import {join, resolve} from 'node:path';
 import {build} from 'vite';
 
@@ -24,6 +25,8 @@ export async function buildWebApp({outDir, variant = 'carrier'}) {
   if (!VARIANTS.includes(variant)) {
     throw new Error(`The variant must be one of ${VARIANTS.join(', ')}.`);
   }
+  // The service worker would cache every earlier build's scripts as well.
+  await rm(join(outDir, 'assets'), {recursive: true, force: true});
   await build({
     configFile: join(project, 'vite.config.js'),
     mode: variant === 'release' ? 'production' : variant,

@@ -1,3 +1,7 @@
+import {firstCharacters} from '#contract';
+
+const LONGEST_NAME = 28;
+
 const REASONS = {
   trial_ended: ['Your trial has ended, so the call did not ring.', 'plan'],
   no_balance: ['Your balance is empty, so the call did not ring.', 'plan'],
@@ -15,7 +19,10 @@ const REASONS = {
 };
 
 /** What happened, why, and the `remedy` that keeps it from happening again. */
-export function describeNotice({kind, reason}, caller) {
+export function describeNotice({kind, reason}, name) {
+  const start = firstCharacters(name, LONGEST_NAME);
+  const caller = start === name ? name : `${start.trim()}…`;
+  const stop = start === name ? '.' : '';
   if (kind === 'line_released') {
     return {
       icon: 'phone-off-outline',
@@ -34,6 +41,11 @@ export function describeNotice({kind, reason}, caller) {
   }
   const [why, remedy] = REASONS[reason] ?? [];
   return kind === 'voicemail'
-    ? {icon: 'voicemail', title: `Voicemail from ${caller}.`, why, remedy}
-    : {icon: 'phone-missed', title: `Missed call from ${caller}.`, why, remedy};
+    ? {icon: 'voicemail', title: `Voicemail from ${caller}${stop}`, why, remedy}
+    : {
+        icon: 'phone-missed',
+        title: `Missed call from ${caller}${stop}`,
+        why,
+        remedy,
+      };
 }

@@ -32,10 +32,6 @@ export function SignInNumberScreen({navigation}) {
       <AppText heading variant="display">
         {'What’s your\nmobile number?'}
       </AppText>
-      <AppText variant="small">
-        We text you a code to prove that it is yours. It signs you in, or starts
-        your free trial.
-      </AppText>
       <NumberField {...form.field} onSubmit={form.submit} />
       <Button
         kind="link"

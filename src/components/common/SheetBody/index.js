@@ -6,7 +6,7 @@ export function SheetBody({title, message, children, style}) {
   return (
     <View style={[styles.body, style]}>
       {title ? (
-        <AppText heading variant="title">
+        <AppText heading variant="title" numberOfLines={3}>
           {title}
         </AppText>
       ) : null}

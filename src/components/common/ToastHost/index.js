@@ -1,7 +1,9 @@
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {navigationRef} from '../../../navigator/navigationRef';
 import {AppText} from '../core/AppText';
 import {Button} from '../core/Button';
 import {Card} from '../core/Card';
@@ -13,10 +15,14 @@ const LIFT = 88;
 
 function ToastCard({message, failed, action, hide}) {
   useAnnouncement(message);
+  // An offer belongs to its screen, and must never lie over a ringing call's buttons.
+  useEffect(
+    () => action && navigationRef.addListener('state', hide),
+    [action, hide],
+  );
   return (
     <View style={styles.lane}>
       <Card
-        warm={!failed}
         role="alert"
         style={[
           styles.toast,

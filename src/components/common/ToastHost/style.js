@@ -9,6 +9,8 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
     paddingVertical: space.xs,
+    backgroundColor: colors.raised,
+    borderColor: colors.inputBorder,
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },
   failed: {borderColor: colors.danger},

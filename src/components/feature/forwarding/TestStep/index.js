@@ -13,7 +13,7 @@ const wordsFor = ownNumber => ({
   },
   waiting: {
     title: 'Waiting…',
-    detail: `Call your own number, ${ownNumber}, from another phone now.`,
+    detail: `From another phone, call your own number now:\n${ownNumber}`,
   },
   detected: {
     title: 'Forwarding works',

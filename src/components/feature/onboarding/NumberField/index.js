@@ -37,6 +37,7 @@ export function NumberField({control, name, onSubmit}) {
       control={control}
       name={name}
       label="Mobile number"
+      hint="We text you a code that signs you in, or starts your free trial."
       placeholder={COUNTRIES[country].example}
       autoComplete="tel"
       autoFocus
@@ -46,7 +47,7 @@ export function NumberField({control, name, onSubmit}) {
       onSubmitEditing={onSubmit}
       leading={
         <Touchable
-          aria-label={`Country: ${COUNTRIES[country].label}`}
+          aria-label={`Country: ${COUNTRIES[country].label}, ${country} +1`}
           onPress={pick}
           style={styles.picker}>
           <AppText variant="strong">{country} +1</AppText>

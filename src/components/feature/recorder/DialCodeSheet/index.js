@@ -3,7 +3,14 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {Platform} from 'react-native';
 import {openPhoneDialer} from '../../../../utils/device';
-import {AppText, Button, Card, InlineError, SheetBody} from '../../../common';
+import {
+  AppText,
+  Button,
+  Card,
+  IconButton,
+  InlineError,
+  SheetBody,
+} from '../../../common';
 import {ManualCard} from '../../forwarding/ManualCard';
 import {styles} from './style';
 
@@ -29,8 +36,9 @@ export function DialCodeSheet({title, target, code, note, lineE164, close}) {
           <AppText selectable variant="heading" style={styles.digits}>
             {code}
           </AppText>
-          <Button
-            kind="link"
+          <IconButton
+            icon={copied ? 'check' : 'content-copy'}
+            tone="highlight"
             label={copied ? 'Copied' : 'Copy code'}
             onPress={() => {
               Clipboard.setString(code);

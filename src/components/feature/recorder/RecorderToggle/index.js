@@ -1,12 +1,10 @@
-import {useWindowDimensions} from 'react-native';
 import {RATES} from '#contract';
 import {useAccount} from '../../../../hooks/useAccount';
+import {useNarrow} from '../../../../hooks/useNarrow';
 import {useRecorder} from '../../../../hooks/useRecorder';
 import {useRinging} from '../../../../hooks/useRinging';
 import {Avatar, Card, ToggleRow} from '../../../common';
 import {styles} from './style';
-
-const ROOM_FOR_ICON = 375;
 
 const STATES = {
   on: {name: 'On', detail: 'Incoming calls are recorded'},
@@ -32,7 +30,7 @@ export function RecorderToggle({compact}) {
   const {state, released, turnOn, turnOff} = useRecorder();
   const plan = useAccount().data?.plan;
   const {canRing} = useRinging();
-  const {width, fontScale} = useWindowDimensions();
+  const narrow = useNarrow();
   const on = state === 'on';
   return (
     <Card style={[styles.card, compact && styles.compact]}>
@@ -42,7 +40,7 @@ export function RecorderToggle({compact}) {
         undecided={state === 'unknown'}
         onChange={on ? turnOff : turnOn}
         {...(!compact && {
-          leading: width / fontScale >= ROOM_FOR_ICON && (
+          leading: !narrow && (
             <Avatar icon="record-circle-outline" size={40} brand={on} />
           ),
           detail: explain({state, released, plan, canRing}),
