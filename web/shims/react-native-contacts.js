@@ -66,6 +66,9 @@ export default {
       `${givenName} ${familyName}`.toLowerCase().includes(text.toLowerCase()),
     ),
 
+  forgetAll: () =>
+    Promise.all([IMPORTED, WRITTEN, DOWNLOAD].map(path => write(path, ''))),
+
   chooseFile(onChosen) {
     const input = document.createElement('input');
     input.type = 'file';
