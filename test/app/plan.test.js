@@ -1,5 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {CATALOGUE} from '#contract';
+import {warningFor} from '../../src/utils/planWords';
 import {give, receiptFor, spend} from '../support/billing';
 import {launchSignedIn, server, tap} from './support';
 
@@ -81,4 +82,21 @@ test('a build with no store says that purchases are unavailable', async () => {
   await tap('30 min left');
   await screen.findByText('Purchases are unavailable here.');
   expect(screen.queryByText('Restore purchases')).toBeNull();
+});
+
+test('a trial is warned of in its last 24 hours and its last 5 minutes', async () => {
+  const {plan} = await server.signIn();
+  const hoursBeforeEnd = hours =>
+    Date.parse(plan.trialEndsAt) - hours * 3600000;
+  expect(warningFor(plan, hoursBeforeEnd(25))).toBeNull();
+  expect(warningFor(plan, hoursBeforeEnd(23))).toMatchObject({
+    title: expect.stringMatching(/^Your trial ends to(day|morrow) at/),
+    stopsCalls: true,
+  });
+  expect(warningFor(plan, hoursBeforeEnd(-1)).title).toBe(
+    'Your trial has ended.',
+  );
+  expect(
+    warningFor({...plan, affordableMinutes: 5}, hoursBeforeEnd(25)).title,
+  ).toBe('Only 5 minutes left.');
 });

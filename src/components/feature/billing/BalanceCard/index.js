@@ -4,6 +4,8 @@ import {summarisePlan} from '../../../../utils/planWords';
 import {AppText, Card, ProgressBar} from '../../../common';
 import {styles} from './style';
 
+const LONGEST_NUMERAL = 6;
+
 export function BalanceCard({plan}) {
   const {status, amount, unit, share, notes} = summarisePlan(
     plan,
@@ -16,7 +18,9 @@ export function BalanceCard({plan}) {
         {status}
       </AppText>
       <View accessible>
-        <AppText center variant="numeral">
+        <AppText
+          center
+          variant={amount.length > LONGEST_NUMERAL ? 'display' : 'numeral'}>
           {amount}
         </AppText>
         <AppText center variant="small">
