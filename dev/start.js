@@ -9,7 +9,7 @@ import {stopSignal} from '../server/bin/signals.js';
 import {startCarrier} from './carrier/index.js';
 import {MADE_UP_PLAN} from './fakes/lookup.js';
 import {createApprovingReceipts} from './fakes/receipts.js';
-import {lineNumbers} from '../test/support/numbers.js';
+import {lineNumbers} from './numbers.js';
 import {DEV_FOLDER, usualOrFreePort, terminalLog as log} from './terminal.js';
 import {buildWebApp} from './web/build.js';
 import {dialRoute} from './web/dialRoute.js';

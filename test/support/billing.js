@@ -20,15 +20,13 @@ export const give = (server, {user}, productId) =>
 
 /** Uses up talk time without holding a call. */
 export const spend = (server, {user}, minutes, callId = randomUUID()) =>
-  server.db
-    .transaction()
-    .execute(trx =>
-      server.billing.settleTalk(trx, {
-        userId: user.id,
-        callId,
-        talkSec: minutes * 60,
-      }),
-    );
+  server.db.transaction().execute(trx =>
+    server.billing.settleTalk(trx, {
+      userId: user.id,
+      callId,
+      talkSec: minutes * 60,
+    }),
+  );
 
 /** A receipt that the approving store accepts, and that can be sent again. */
 export const receiptFor = ({clock}, productId) => ({

@@ -2,7 +2,7 @@ import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {join} from 'node:path';
 import {startCarrier} from '../../dev/carrier/index.js';
-import {apiClient} from './api.js';
+import {apiClient} from '../../dev/api.js';
 import {seedDataFolder} from './database.js';
 import {eventually} from './eventually.js';
 import {testLog} from './log.js';
@@ -23,6 +23,7 @@ export function spawnSaidso(input, env, [program, ...before] = SAIDSO) {
   const child = spawn(program, [...before, ...input], {
     env,
     cwd: scratchFolder(),
+    detached: true,
   });
   const output = {stdout: '', stderr: ''};
   for (const name of Object.keys(output)) {
@@ -38,8 +39,11 @@ export function spawnSaidso(input, env, [program, ...before] = SAIDSO) {
     pid: child.pid,
     output,
     finished,
+    /** Signals its children too, as systemd and a terminal do. */
     stop(signal = 'SIGTERM') {
-      child.kill(signal);
+      if (running.has(child)) {
+        process.kill(-child.pid, signal);
+      }
       return finished;
     },
     /** Resolves with the first log entry that has this text. */

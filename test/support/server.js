@@ -2,11 +2,11 @@ import {join} from 'node:path';
 import {fakeAdapters, fakeSettings} from '../../dev/fakes/index.js';
 import {openDatabase} from '../../server/src/db/index.js';
 import {startServer} from '../../server/src/server.js';
-import {apiClient, signInByText} from './api.js';
+import {apiClient, signInByText} from '../../dev/api.js';
 import {createTestClock} from './clock.js';
 import {seedDataFolder} from './database.js';
 import {testLog} from './log.js';
-import {lineNumbers, userNumber} from './numbers.js';
+import {lineNumbers, userNumber} from '../../dev/numbers.js';
 import {scratchFolder} from './scratch.js';
 
 /**

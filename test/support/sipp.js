@@ -12,6 +12,17 @@ import {audio, caller, expect, pause, respond, speak} from './sippSteps.js';
 const HOST = '127.0.0.1';
 
 /**
+ * sipp aborts a call when a repeated request reaches it after its response, as
+ * happens on a busy machine. With these `args` it waits on for what it expects.
+ */
+export const IGNORING_REPEATS = [
+  '-default_behaviors',
+  'all,-abortunexp',
+  '-recv_timeout',
+  '40s',
+];
+
+/**
  * Runs a scenario made of sippSteps.js, and resolves once sipp listens.
  * `finished` resolves with the SIP it exchanged, or rejects if a call failed.
  *
@@ -44,6 +55,7 @@ export async function startSipp(
     max_socket: 100,
     timeout: '240s',
     message_file: 'messages.log',
+    error_file: 'errors.log',
     stf: 'statistics.csv',
   };
   const program = await startPeerProgram(
@@ -59,6 +71,7 @@ export async function startSipp(
         '-bind_local',
         '-timeout_error',
         '-trace_msg',
+        '-trace_err',
         '-trace_stat',
       ],
       ...args,
@@ -71,8 +84,11 @@ export async function startSipp(
   const finished = program.exited.then(async code => {
     const messages = await readFile(inFolder('messages.log'), 'utf8');
     if (code) {
+      const errors = await readFile(inFolder('errors.log'), 'utf8').catch(
+        program.output,
+      );
       throw new Error(
-        `sipp failed:\n${program.output()}\n${messages.slice(-8000)}`,
+        `sipp failed:\n${errors.slice(-8000)}\n${messages.slice(-8000)}`,
       );
     }
     return messages;

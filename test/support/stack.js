@@ -6,11 +6,11 @@ import {createFakeSpeech} from '../../dev/fakes/speech.js';
 import {dialRoute} from '../../dev/web/dialRoute.js';
 import {startNode} from '../../server/bin/node.js';
 import {NEEDED_TO_SERVE, readSettings} from '../../server/bin/settings.js';
-import {apiClient, signInByText} from './api.js';
+import {apiClient, signInByText} from '../../dev/api.js';
 import {createTestClock} from './clock.js';
 import {seedDataFolder} from './database.js';
 import {testLog as log} from './log.js';
-import {lineNumbers, userNumber} from './numbers.js';
+import {lineNumbers, userNumber} from '../../dev/numbers.js';
 import {scratchFolder} from './scratch.js';
 
 export const WEB_FOLDER =

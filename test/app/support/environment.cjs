@@ -2,7 +2,7 @@ const {testEnvironment} = require('@react-native/jest-preset');
 
 // Not in a globalSetup, where Jest would compile the server as if it were the app.
 async function startServer() {
-  const {lineNumbers} = await import('../../support/numbers.js');
+  const {lineNumbers} = await import('../../../dev/numbers.js');
   const {startTestServer} = await import('../../support/server.js');
   const {seedRecording} = await import('../../../dev/seed/recordings.js');
   const server = await startTestServer({settings: {lines: lineNumbers(200)}});

@@ -8,7 +8,7 @@ import {
   receiptFor,
   spend,
 } from '../../support/billing.js';
-import {lineNumbers, userNumber} from '../../support/numbers.js';
+import {lineNumbers, userNumber} from '../../../dev/numbers.js';
 import {startPostgres} from '../../support/postgres.js';
 import {startTestServer} from '../../support/server.js';
 

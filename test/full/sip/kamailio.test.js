@@ -227,3 +227,16 @@ test('no call goes to a trunk whose certificate another authority signed', async
   assert.match(kamailio.output(), /certificate verify failed/);
   assert.doesNotMatch(kamailio.output(), /555012/);
 });
+
+test('with TLS on, the carrier’s addresses are not heard in the clear', async t => {
+  const {kamailio, nodes} = await withTlsTrunk(t, {
+    defines: {TRUNK_SOURCES: '127.0.0.1/32'},
+  });
+  const plain = await openSipPeer(t);
+  const received = t.mock.fn();
+  plain.socket.on('message', received);
+  plain.serverPort = kamailio.address.port;
+  plain.dialog().send('INVITE');
+  await nodes[0].dial({from: USER, to: CALLER}).until('connected');
+  assert.equal(received.mock.callCount(), 0);
+});

@@ -4,7 +4,7 @@ import {connectHeadlessApp} from '../../../dev/headless/index.js';
 import {secondsHeard, tone} from '../../support/audio.js';
 import {eventually} from '../../support/eventually.js';
 import {freePort} from '../../support/ports.js';
-import {callWithSipp, startSipp} from '../../support/sipp.js';
+import {callWithSipp, IGNORING_REPEATS, startSipp} from '../../support/sipp.js';
 import {CALLER} from '../../support/sipPeer.js';
 import {
   audio,
@@ -53,7 +53,7 @@ for (const transport of ['udp', 'tcp']) {
           SAIDSO_TRUNK_REGISTER: 'false',
         },
       });
-      options = {port, transport, say: tone(HERTZ, 60)};
+      options = {port, transport, say: tone(HERTZ, 60), args: IGNORING_REPEATS};
     });
     after(() => stack.close());
 

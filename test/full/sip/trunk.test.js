@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import {freePort} from '../../support/ports.js';
 import {openSipNode} from '../../support/sipNode.js';
-import {startSipp} from '../../support/sipp.js';
+import {IGNORING_REPEATS, startSipp} from '../../support/sipp.js';
 import {CALLER, LINE, USER} from '../../support/sipPeer.js';
 import {
   audio,
@@ -33,6 +33,7 @@ test('sipp accepts our registration and its renewal', async t => {
     respond('200 OK', {first: true, headers: [`Expires: ${seconds}`]});
   const sipp = await startSipp([registers, grants(2), registers, grants(600)], {
     port,
+    args: IGNORING_REPEATS,
   });
   await openSipNode(t, `sip:acme:secret@127.0.0.1:${port}`);
   assert.match(await sipp.finished, /CSeq: 4 REGISTER/);
@@ -46,7 +47,11 @@ async function nodeBehindLoss(t) {
   return {
     node,
     link,
-    options: {port, calls: CALLS, args: ['-r', 50, '-l', CALLS]},
+    options: {
+      port,
+      calls: CALLS,
+      args: [...IGNORING_REPEATS, '-r', 50, '-l', CALLS],
+    },
   };
 }
 

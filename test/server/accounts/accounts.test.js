@@ -3,7 +3,7 @@ import {after, describe, test} from 'node:test';
 import {sql} from 'kysely';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../../../server/src/calendar.js';
 import {createCalendarClock} from '../../support/billing.js';
-import {lineNumbers, userNumber} from '../../support/numbers.js';
+import {lineNumbers, userNumber} from '../../../dev/numbers.js';
 import {startTestServer} from '../../support/server.js';
 
 const server = await startTestServer({

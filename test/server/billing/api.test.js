@@ -10,7 +10,7 @@ import {
   spend,
 } from '../../support/billing.js';
 import {balancesFrom, balancesOf} from '../../support/ledger.js';
-import {lineNumber} from '../../support/numbers.js';
+import {lineNumber} from '../../../dev/numbers.js';
 import {startTestServer} from '../../support/server.js';
 import {connectApp} from '../../support/socket.js';
 

@@ -4,7 +4,7 @@ import {randomUUID} from 'node:crypto';
 import {after, test} from 'node:test';
 import {appMessage, endpoints, SOCKET_UNAUTHORIZED} from '#contract';
 import {seedRecording} from '../../../dev/seed/recordings.js';
-import {apiClient} from '../../support/api.js';
+import {apiClient} from '../../../dev/api.js';
 import {OFFER, personOn} from '../../support/calling.js';
 import {startTestServer} from '../../support/server.js';
 import {connectApp, openSocket} from '../../support/socket.js';

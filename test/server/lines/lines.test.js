@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {after, describe, test} from 'node:test';
 import {DAY_MS, HOUR_MS, nextMidnight} from '../../../server/src/calendar.js';
 import {createCalendarClock, give} from '../../support/billing.js';
-import {lineNumber, userNumber} from '../../support/numbers.js';
+import {lineNumber, userNumber} from '../../../dev/numbers.js';
 import {startTestServer} from '../../support/server.js';
 
 const CALLER = '+14165550123';
