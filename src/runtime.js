@@ -45,7 +45,9 @@ export function startRuntime({
     onUnauthorized: () => store.dispatch(sessionEnded({expired: true})),
   });
   const connection = watchConnection();
-  const stops = [connection.stop];
+  // Until it is mounted, nothing that waits for the connection is resumed.
+  queryClient.mount();
+  const stops = [connection.stop, () => queryClient.unmount()];
 
   async function start() {
     await Promise.all([rehydrated, savedQueries.restored]);

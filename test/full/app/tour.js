@@ -132,6 +132,7 @@ async function archive({stack, open, visit}) {
   await tab(page, 'Home').click();
   await sheet('notices', button(page, '1 more'));
   await page.context().setOffline(true);
+  await tab(page, 'Plan').click();
   await stop('offline', shown(page, /^No connection/).first());
 }
 
