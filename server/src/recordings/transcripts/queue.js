@@ -18,7 +18,8 @@ export function createTranscriptionQueue(context) {
   const {db, jobs, files, storage, speech, apps, clock, log} = context;
   const stop = new AbortController();
   const running = new Set();
-  let working;
+  let following = Promise.resolve();
+  let stoppers = [];
 
   const enqueue = (queue, id) => jobs.send(queue, {id}, {singletonKey: id});
   const waiting = executor =>
@@ -86,12 +87,20 @@ export function createTranscriptionQueue(context) {
     }
   }
 
-  function workOnceReady() {
-    if (speech.status().state === 'ready' && !stop.signal.aborted) {
-      working ??= Promise.all([OPENINGS, REMAINDERS].map(workOn))
-        .then(enqueueAllWaiting)
-        .catch(err => log.warn({err}, 'Could not queue waiting transcripts'));
+  /** A process that has lost its model leaves the jobs to those that have one. */
+  async function workWhileReady() {
+    if (speech.status().state !== 'ready' || stop.signal.aborted) {
+      await Promise.all(stoppers.splice(0).map(stopWorking => stopWorking()));
+    } else if (stoppers.length === 0) {
+      stoppers = await Promise.all([OPENINGS, REMAINDERS].map(workOn));
+      await enqueueAllWaiting();
     }
+  }
+
+  function followSpeech() {
+    following = following
+      .then(workWhileReady)
+      .catch(err => log.warn({err}, 'Could not queue waiting transcripts'));
   }
 
   return {
@@ -116,13 +125,14 @@ export function createTranscriptionQueue(context) {
       await jobs.define(OPENINGS, JOB_OPTIONS);
       await jobs.define(REMAINDERS, JOB_OPTIONS);
       await jobs.repeat('review-transcripts', '43 * * * *', enqueueAllWaiting);
-      speech.onStatus(workOnceReady);
-      workOnceReady();
+      speech.onStatus(followSpeech);
+      followSpeech();
     },
 
     async close() {
       stop.abort();
-      await Promise.allSettled([working, ...running]);
+      followSpeech();
+      await Promise.allSettled([following, ...running]);
     },
   };
 }
