@@ -1,13 +1,10 @@
 import {Refusal} from '#contract';
 import {lineView} from '../lines/routes.js';
 import {addressMail, assertCanMail} from './messages.js';
-import {deleteUser, findUser, updateUser} from './queries.js';
+import {findUser, updateUser} from './queries.js';
 
-/** Reading, changing and deleting a signed-in account. */
-export function createProfile(
-  {db, mail, apps, billing, lines, calls, recordings},
-  {codes, devices},
-) {
+/** Reading and changing a signed-in account. */
+export function createProfile({db, mail, apps, billing, lines}, {codes}) {
   async function read(userId) {
     const [user, line, plan] = await Promise.all([
       findUser(db, userId),
@@ -53,18 +50,5 @@ export function createProfile(
     return read(userId);
   }
 
-  async function erase(userId) {
-    await calls.hangUpFor(userId);
-    const deviceIds = await db.transaction().execute(async trx => {
-      await billing.lockAccount(trx, userId);
-      await lines.retire(trx, await findUser(trx, userId));
-      await recordings.eraseAllOf(trx, userId);
-      const removed = await devices.removeAllOf(trx, userId);
-      await deleteUser(trx, userId);
-      return removed;
-    });
-    apps.disconnect(userId, deviceIds);
-  }
-
-  return {read, update, requestEmailCode, confirmEmail, erase};
+  return {read, update, requestEmailCode, confirmEmail};
 }

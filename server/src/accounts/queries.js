@@ -16,8 +16,11 @@ export const insertUser = (trx, user) =>
 export const updateUser = (db, id, changes) =>
   db.updateTable('users').set(changes).where('id', '=', id).execute();
 
-export const deleteUser = (trx, id) =>
-  trx.deleteFrom('users').where('id', '=', id).execute();
+export const listErasedUsers = db =>
+  db.selectFrom('users').select('id').where('phoneE164', 'is', null).execute();
+
+export const deleteUser = (db, id) =>
+  db.deleteFrom('users').where('id', '=', id).execute();
 
 /** Resolves with whether the number still had its trial. */
 export async function spendTrial(trx, phoneHash) {

@@ -1,4 +1,4 @@
-export const accountRoutes = ({signIn, profile, devices}) => ({
+export const accountRoutes = ({signIn, profile, erasure, devices}) => ({
   requestCode: ({body, ip}) => signIn.requestCode({...body, ip}),
 
   async verifyCode({body}) {
@@ -8,7 +8,7 @@ export const accountRoutes = ({signIn, profile, devices}) => ({
 
   readAccount: ({userId}) => profile.read(userId),
   updateAccount: ({userId, body}) => profile.update(userId, body),
-  eraseAccount: ({userId}) => profile.erase(userId),
+  eraseAccount: ({userId}) => erasure.erase(userId),
 
   requestEmailCode: ({userId, body, ip}) =>
     profile.requestEmailCode({userId, email: body.email, ip}),

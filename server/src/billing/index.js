@@ -1,4 +1,5 @@
 import {createPlans} from './plans.js';
+import {deletePlan} from './queries.js';
 import {billingRoutes} from './routes.js';
 import {changeTimeZone, followRecorder} from './rules/recorderDays.js';
 import {createSales} from './sales.js';
@@ -15,6 +16,7 @@ export function createBilling(context) {
     ...createTalkTime(plans),
     grant: sales.grant,
     openPlan: plans.open,
+    closePlan: deletePlan,
     planOf: async userId => planView(await plans.read(userId)),
 
     /** Takes the account's lock. `idleSince` is null while it has a plan. */

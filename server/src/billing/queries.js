@@ -48,6 +48,9 @@ export async function timeZoneOf(trx, userId) {
 export const insertPlan = (trx, plan) =>
   trx.insertInto('plans').values(toRow(plan)).execute();
 
+export const deletePlan = (trx, userId) =>
+  trx.deleteFrom('plans').where('userId', '=', userId).execute();
+
 export async function savePlan(trx, {plan, entries}) {
   const {userId} = plan;
   await trx

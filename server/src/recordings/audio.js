@@ -68,8 +68,10 @@ export function audioRoutes({db, storage, clock, settings, publicUrl, log}) {
       }
       const {audioKey, sizeBytes, sha256} = await db
         .selectFrom('recordings')
+        .innerJoin('users', 'users.id', 'recordings.userId')
         .select(['audioKey', 'sizeBytes', 'sha256'])
-        .where('id', '=', id)
+        .where('recordings.id', '=', id)
+        .where('users.phoneE164', 'is not', null)
         .where(isListed)
         .executeTakeFirstOrThrow(notFound);
       const etag = `"${sha256}"`;

@@ -68,25 +68,32 @@ export function createDeletion({db, files, sweeper, apps}) {
     return count;
   }
 
-  /** For the transaction that deletes the user. */
-  async function eraseAllOf(trx, userId) {
-    const lockUser = executor =>
-      executor
-        .selectFrom('users')
-        .select('id')
-        .where('id', '=', userId)
-        .forUpdate()
-        .execute();
-    await lockUser(trx);
+  async function eraseCalls(trx, userId) {
+    await trx.deleteFrom('exports').where('userId', '=', userId).execute();
+    const calls = await trx
+      .selectFrom('calls')
+      .select('id')
+      .where('userId', '=', userId)
+      .orderBy('startedAt', 'desc')
+      .limit(DELETIONS_AT_ONCE)
+      .execute();
+    const callIds = anyOf(calls.map(({id}) => id));
     const rows = await trx
       .deleteFrom('recordings')
-      .where('userId', '=', userId)
+      .where('callId', '=', callIds)
       .returning(['audioKey', 'voicesKey'])
       .execute();
     await files.discard(trx, keysOf(rows));
-    // Not awaited: this lock is granted only once the transaction has ended.
-    lockUser(db).then(sweeper.sweepEveryNode, sweeper.sweepEveryNode);
+    await trx.deleteFrom('calls').where('id', '=', callIds).execute();
+    return calls.length === DELETIONS_AT_ONCE;
   }
 
-  return {remove, eraseAllOf};
+  /** Removes a deleted account's newest calls, and resolves with whether it may have more. */
+  const eraseSomeOf = userId =>
+    db
+      .transaction()
+      .execute(trx => eraseCalls(trx, userId))
+      .finally(sweeper.sweepEveryNode);
+
+  return {remove, eraseSomeOf};
 }

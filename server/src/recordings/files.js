@@ -33,9 +33,11 @@ export function createFiles({db, storage, clock, settings}) {
     if (!inTime) {
       throw new Error('The upload took too long and was given up.');
     }
-    if (!(await adopt(trx, key))) {
+    const isWanted = Boolean(await adopt(trx, key));
+    if (!isWanted) {
       await discard(trx, [key]);
     }
+    return isWanted;
   }
 
   /** Stores a file, then `adopt(trx, key)` gives it to a recording or answers that it is no longer wanted. */
@@ -55,7 +57,13 @@ export function createFiles({db, storage, clock, settings}) {
         await discard(db, [key]);
         throw error;
       });
-      await db.transaction().execute(trx => handOver(trx, key, adopt));
+      const isWanted = await db
+        .transaction()
+        .execute(trx => handOver(trx, key, adopt));
+      if (!isWanted) {
+        // The deletion's own sweep came too early for this file.
+        await removeDue();
+      }
     } finally {
       uploading.delete(key);
     }

@@ -29,7 +29,7 @@ export function createRecordings(context) {
   return {
     begin: processing.begin,
     finish: processing.finish,
-    eraseAllOf: deletion.eraseAllOf,
+    eraseSomeOf: deletion.eraseSomeOf,
 
     handlers: {
       ...recordingRoutes({...context, deletion}),

@@ -1,6 +1,7 @@
 create table users (
   id uuid primary key default gen_random_uuid(),
-  phone_e164 text not null unique,
+  -- Null from an account's deletion until the last of its calls has gone.
+  phone_e164 text unique,
   caller_id_verified boolean not null default true,
   announce_recording boolean not null default true,
   text_when_unreachable boolean not null default true,

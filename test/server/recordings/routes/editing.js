@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {test} from 'node:test';
 import {MAX_NOTES_PER_RECORDING} from '#contract';
+import {seedArchive} from '../../../../dev/seed/archive.js';
 import {eventually} from '../../../support/eventually.js';
 import {filesOf, idsOf, ownerOn, turnsOf} from '../owner.js';
 
@@ -85,7 +86,7 @@ export function testEditing(server) {
     const [note, late, early] = [randomUUID(), randomUUID(), randomUUID()];
     await owner.api.ok(`PUT ${route(note)}`, {text: 'Draft'});
     await owner.api.ok(`PUT ${route(note)}`, {text: 'Final'});
-    await owner.api.ok(`PUT ${route(late)}`, {text: '', atSec: 2});
+    await owner.api.ok(`PUT ${route(late)}`, {atSec: 2});
     await owner.api.ok(`PUT ${route(early)}`, {text: 'Price', atSec: 0});
     assert.equal(
       (await owner.api(`PUT ${route(note)}`, {text: ' '})).status,
@@ -146,5 +147,29 @@ export function testEditing(server) {
       assert.deepEqual(await rowsOf(table, {userId: owner.user.id}), [], table);
     }
     assert.equal((await fetch(url)).status, 403);
+  });
+
+  test('a large account is out of reach at once, and then cleared away', async () => {
+    const owner = await ownerOn(server);
+    const {id: userId, phoneE164} = owner.user;
+    const oldest = await owner.record({startedAt: '2020-01-01T00:00:00Z'});
+    const [row] = await rowsOf('recordings', {id: oldest.id});
+    await seedArchive(server, userId, {count: 100, ownFiles: 0});
+    const url = await owner.link(oldest);
+    await owner.api.ok('DELETE /me');
+
+    assert.equal((await fetch(url)).status, 404);
+    const returned = await ownerOn(server, await server.signIn(phoneE164));
+    assert.deepEqual(await returned.list(), []);
+    await eventually(async () => !(await rowsOf('users', {id: userId}))[0]);
+    await assertNothingLeftOf(row);
+  });
+
+  test('half an emoji is kept as a replacement character', async () => {
+    const {api, record} = await ownerOn(server);
+    const {title} = await api.ok(`PATCH /recordings/${(await record()).id}`, {
+      title: '\udc00\udc00z😀',
+    });
+    assert.equal(title, '\ufffd\ufffdz😀');
   });
 }
