@@ -1,12 +1,9 @@
 import {parsePhoneNumberFromString} from 'libphonenumber-js/max';
+import {plainText} from './text.js';
 
-const DIRECTION_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const EMERGENCY_NUMBERS = ['911', '112', '988'];
 
 export const UNKNOWN_CALLER = 'Unknown caller';
-
-const plain = text =>
-  text.replace(DIRECTION_MARKS, '').normalize('NFKC').trim();
 
 const KEYPAD = ['ABC', 'DEF', 'GHI', 'JKL', 'MNO', 'PQRS', 'TUV', 'WXYZ'];
 
@@ -42,7 +39,7 @@ export const parseNumber = text =>
     RESPELLINGS.reduce(
       (spelling, [pattern, replacement]) =>
         spelling.replace(pattern, replacement),
-      plain(text),
+      plainText(text),
     ),
     'US',
   );
@@ -76,4 +73,4 @@ export function formatNumber(e164) {
 }
 
 export const isEmergencyNumber = text =>
-  EMERGENCY_NUMBERS.includes(plain(text).replace(/\D/g, ''));
+  EMERGENCY_NUMBERS.includes(plainText(text).replace(/\D/g, ''));

@@ -15,6 +15,13 @@ export function firstCharacters(text, count) {
   return kept.join('');
 }
 
+const INVISIBLE =
+  /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]|\ufe0f/g;
+
+/** Without full-width forms, or the invisible marks that pasting brings along. */
+export const plainText = text =>
+  text.replace(INVISIBLE, '').normalize('NFKC').trim();
+
 // Letters that Unicode does not take apart, and how people type them.
 const PLAIN_SPELLINGS = {
   æ: 'ae',

@@ -39,7 +39,7 @@ const PLANS = {
     open(NEW_LAYOUT.replaceAll(',', '\t').replaceAll('5555550', '5,555,550,')),
   'a copy with retyped headings and a repeated row': () =>
     open(
-      `${NEW_LAYOUT.replaceAll('NUMERACION_', 'Numeración ')}5,5555550100,5555550120,21,Fijo`,
+      `${NEW_LAYOUT.replaceAll('NUMERACION_', 'Numeración ')}5,5555550100,5555550120,21,Fíjo.`,
     ),
 };
 

@@ -9,6 +9,7 @@ import {
   timeZoneField,
 } from '../fields.js';
 import {toE164} from '../phoneNumbers.js';
+import {plainText} from '../text.js';
 import {planSchema} from './billing.js';
 import {lineSchema} from './lines.js';
 
@@ -20,7 +21,7 @@ export const ownNumberField = z
 
 export const codeField = z
   .string()
-  .overwrite(text => text.replace(/[\s-]/g, ''))
+  .overwrite(text => plainText(text).replace(/[\s.\p{Pd}]/gu, ''))
   .regex(/^\d{6}$/, 'Enter the 6-digit code.');
 
 export const emailField = z
@@ -69,8 +70,9 @@ export const accountEndpoints = {
     body: z.object({
       phoneE164: ownNumberField,
       code: codeField,
-      deviceName: textField(60).optional(),
-      timeZone: timeZoneField.optional(),
+      // The device supplies these, so the user could not mend a bad one.
+      deviceName: textField(60).optional().catch(undefined),
+      timeZone: timeZoneField.optional().catch(undefined),
     }),
     response: accountSchema.extend({token: z.string()}),
   },
@@ -84,7 +86,7 @@ export const accountEndpoints = {
     route: 'PATCH /me',
     summary: 'Change the account’s preferences',
     body: z
-      .object({
+      .strictObject({
         announceRecording: z.boolean(),
         textWhenUnreachable: z.boolean(),
         timeZone: timeZoneField,

@@ -4,6 +4,7 @@ import {
   cursorField,
   e164Field,
   idField,
+  savedNumberField,
   textField,
   timeField,
   timeZoneField,
@@ -12,6 +13,8 @@ import {
 export const SHORTEST_RECORDING_SEC = 3;
 export const PROCESSING_TIMEOUT_SEC = 600;
 export const MAX_NOTES_PER_RECORDING = 500;
+
+const DAY_SEC = 24 * 60 * 60;
 
 export const titleField = textField(120);
 export const noteField = textField(5000);
@@ -80,32 +83,40 @@ const searchHit = z.object({
   speaker: speaker.nullable(),
 });
 
-const paging = {
-  cursor: cursorField.optional(),
-  limit: z.coerce.number().int().min(1).max(200).default(50),
-};
+const fromCursor = z.object({cursor: cursorField.optional()});
+const limit = z.coerce.number().int().min(1).max(200).default(50);
 const pageOf = item =>
   z.object({recordings: z.array(item), nextCursor: cursorField.nullable()});
-const numbersField = z.array(e164Field.nullable()).max(5000);
+const numbersField = z.array(savedNumberField.nullable()).max(5000);
+const contactName = z
+  .string()
+  .max(1000)
+  .overwrite(name => name.replace(/\p{Cc}/gu, ' '));
 const link = z.object({url: z.url(), expiresAt: timeField});
+const linkQuery = z.object({
+  expires: z.string().max(20),
+  signature: z.string().max(100),
+});
 
 export const recordingEndpoints = {
   listRecordings: {
     route: 'GET /recordings',
     summary: 'List recordings, newest first',
-    query: z.object(paging),
+    query: fromCursor.extend({limit}),
     response: pageOf(recordingSchema),
   },
   searchRecordings: {
     route: 'POST /recordings/search',
     summary:
       'Find recordings that match the query or one of the numbers, and every filter',
+    query: fromCursor,
     body: z.object({
       query: textField(200).default(''),
       // The numbers of the contacts whose names match the query.
-      numbers: numbersField.optional(),
+      numbers: numbersField.nullish(),
+      // Strict, since a misspelt filter would otherwise match everything.
       filters: z
-        .object({
+        .strictObject({
           callers: numbersField,
           tagId: idField,
           direction,
@@ -115,14 +126,15 @@ export const recordingEndpoints = {
         })
         .partial()
         .default({}),
-      ...paging,
+      cursor: cursorField.nullish(),
+      limit,
     }),
     response: pageOf(recordingSchema.extend({hit: searchHit.nullable()})),
   },
   listCallers: {
     route: 'GET /callers',
     summary: 'List numbers with their recording counts, latest call first',
-    query: z.object({cursor: cursorField.optional()}),
+    query: fromCursor,
     response: z.object({
       callers: z.array(
         z.object({
@@ -169,10 +181,7 @@ export const recordingEndpoints = {
     route: 'GET /audio/:id',
     summary: 'Stream an MP3, whole or by range',
     access: 'link',
-    query: z.object({
-      expires: z.string().max(20),
-      signature: z.string().max(100),
-    }),
+    query: linkQuery,
     produces: 'audio/mpeg',
   },
   readTranscript: {
@@ -194,7 +203,10 @@ export const recordingEndpoints = {
   saveNote: {
     route: 'PUT /recordings/:id/notes/:noteId',
     summary: 'Create or change a note or bookmark, during the call or after',
-    body: z.object({text: noteField, atSec: seconds.nullable().default(null)}),
+    body: z.object({
+      text: noteField.default(''),
+      atSec: seconds.max(DAY_SEC).nullable().default(null),
+    }),
     response: noteSchema,
   },
   deleteNote: {
@@ -204,12 +216,12 @@ export const recordingEndpoints = {
   prepareExport: {
     route: 'POST /exports',
     summary: 'Get a link to a ZIP of a selection, a tag or the whole archive',
-    body: z.object({
+    body: z.strictObject({
       recordingIds: selectionField.optional(),
       tagId: idField.optional(),
       timeZone: timeZoneField,
       // Contact names by number, for this one archive.
-      names: z.record(e164Field, z.string().max(1000)).default({}),
+      names: z.record(savedNumberField, contactName).default({}),
     }),
     response: link.extend({
       fileName: z.string(),
@@ -221,10 +233,7 @@ export const recordingEndpoints = {
     route: 'GET /exports/:id',
     summary: 'Stream a prepared ZIP',
     access: 'link',
-    query: z.object({
-      expires: z.string().max(20),
-      signature: z.string().max(100),
-    }),
+    query: linkQuery,
     produces: 'application/zip',
   },
 };

@@ -1,20 +1,19 @@
 import {z} from 'zod';
 import {countField, idField, textField} from '../fields.js';
+import {plainText} from '../text.js';
 import {recordingSchema, selectionField} from './recordings.js';
 
 export const MAX_TAGS = 2000;
 
-export const tagNameField = textField(30).min(1, 'Enter a name.');
-
 /** Two names with the same key are one tag. */
 export const tagKey = name =>
-  name
-    .trim()
-    .normalize('NFKC')
+  plainText(name)
     .replace(/\s+/g, ' ')
     .toUpperCase()
     .toLowerCase()
     .normalize('NFKC');
+
+export const tagNameField = textField(30).refine(tagKey, 'Enter a name.');
 
 export const tagSchema = z.object({id: idField, name: z.string()});
 

@@ -13,16 +13,15 @@ const DELIMITER = /[,;\t|]/;
 // Whole numbers as spreadsheets write them: 4000, 4,000, 4 000 or 4000.00.
 const WHOLE_NUMBER = /^'?(\d+|\d{1,3}(?:[^\dEe]\d{3})+)(?:[.,]00?)?$/;
 
-const columnName = text =>
+const labelOf = text =>
   foldText(text)
+    .replaceAll('.', '')
     .trim()
     .replace(/[\s-]+/g, '_')
     .toUpperCase();
 
 function findColumns(header) {
-  const columns = new Map(
-    header.map((text, index) => [columnName(text), index]),
-  );
+  const columns = new Map(header.map((text, index) => [labelOf(text), index]));
   const missing = NEEDED_COLUMNS.find(name => !columns.has(name));
   if (missing) {
     throw new Error(`It has no ${missing} column.`);
@@ -62,7 +61,7 @@ function readRange(cells, columns, line) {
   if (last < first) {
     throw fault('The range ends before it begins.');
   }
-  const lineType = LINE_TYPES.get(cell('MODALIDAD').toUpperCase());
+  const lineType = LINE_TYPES.get(labelOf(cell('MODALIDAD')));
   if (!lineType) {
     throw fault(`MODALIDAD is "${cell('MODALIDAD')}", not FIJO, CPP or MPP.`);
   }

@@ -24,6 +24,25 @@ const contentSecurityPolicy = {
   },
 };
 
+/** Another site's page can send any other type without the browser asking first. */
+function takeOnlyJson(app) {
+  const parsers = {
+    'application/json': app.getDefaultJsonParser('error', 'error'),
+    '*': (request, text, done) =>
+      done(new Refusal('invalid', 'Send Content-Type: application/json.')),
+  };
+  app.removeAllContentTypeParsers();
+  for (const [type, parse] of Object.entries(parsers)) {
+    // Many clients label a request that has no body.
+    app.addContentTypeParser(
+      type,
+      {parseAs: 'string'},
+      (request, text, done) =>
+        text === '' ? done(null) : parse(request, text, done),
+    );
+  }
+}
+
 export async function createHttp({
   handlers,
   authenticate,
@@ -42,6 +61,9 @@ export async function createHttp({
     if (refusal.details.retryAfterSec) {
       reply.header('retry-after', refusal.details.retryAfterSec);
     }
+    if (refusal.status === 401) {
+      reply.header('www-authenticate', 'Bearer');
+    }
     reply.code(refusal.status).type('application/json').send(refusal.toJSON());
   }
 
@@ -56,15 +78,7 @@ export async function createHttp({
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
 
-  // Many clients label every request as JSON, also one that has no body.
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser(
-    'application/json',
-    {parseAs: 'string'},
-    (request, text, done) =>
-      text === '' ? done(null) : parseJson(request, text, done),
-  );
-
+  takeOnlyJson(app);
   app.setErrorHandler(refuse);
   app.setNotFoundHandler(() => {
     throw new Refusal('not_found', 'There is nothing at this address.');

@@ -40,7 +40,7 @@ export function registerEndpoints(app, {handlers, authenticate}) {
 
   async function requireAccount(request) {
     const [, token] =
-      /^Bearer (\S+)$/i.exec(request.headers.authorization) ?? [];
+      /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
     const identity = token && (await authenticate(token));
     if (!identity) {
       throw new Refusal('unauthorized');

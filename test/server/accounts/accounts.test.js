@@ -48,7 +48,7 @@ describe('signing in by text', () => {
     const code = await textedCode('(416) 555-0142');
     const {token, user, recorderLine, plan} = await verify(
       '416.555.0142',
-      code.replace(/.../, '$& '),
+      `\u202a${code.replace(/.../, '$& ')}\u202c`,
     );
     assert.deepEqual(
       [
@@ -77,6 +77,11 @@ describe('signing in by text', () => {
       [second.user, second.recorderLine],
       [first.user, first.recorderLine],
     );
+  });
+
+  test('a device that does not know its time zone can still sign up', async () => {
+    const {user} = await server.signIn(newNumber(), {timeZone: 'Etc/Unknown'});
+    assert.equal(user.timeZone, 'America/New_York');
   });
 
   test('a code is good for five tries', async () => {

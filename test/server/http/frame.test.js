@@ -71,6 +71,21 @@ test('a bad request gets a code and a message', async () => {
   assert.deepEqual(await post('/%zz', '{}'), [400, 'invalid']);
 });
 
+test('a body must be labelled as JSON, unless it is empty', async () => {
+  const {token} = await server.signIn();
+  const send = body =>
+    fetch(`${server.url}/forwarding/test`, {
+      method: 'POST',
+      headers: {
+        authorization: `Bearer ${token}`,
+        'content-type': 'application/x-www-form-urlencoded',
+      },
+      body,
+    }).then(response => response.json());
+  assert.deepEqual(await send(''), {detected: false});
+  assert.match((await send('{}')).message, /application\/json/);
+});
+
 test('the browser app opens at every screen’s address, and phones may claim the call link', async () => {
   for (const path of ['/', '/app', `/app/call/${randomUUID()}`]) {
     const response = await fetch(server.url + path);

@@ -1,5 +1,5 @@
 import {stringify} from 'csv-stringify/sync';
-import {DateTime} from 'luxon';
+import {DateTime, Info} from 'luxon';
 import {exportFileName, formatDuration, formatNumber, tagKey} from '#contract';
 
 const timeIn = (timeZone, date, format) =>
@@ -56,15 +56,25 @@ const INDEX_COLUMNS = {
   'SHA-256': row => row.sha256,
 };
 
-// What a spreadsheet would run as a formula, or turn into a number or a date.
-const NOT_READ_AS_TEXT =
-  /^\s*[=+\-@＝＋－＠]|^\(?[\s$.]*\d[\d\s.,:/%e+-]*\)?$|^(true|false)$/i;
+const FORMULA = /^\s*[=+\-@＝＋－＠]|^(true|false)$/i;
+const FIGURES = /^\(?[\s$€£.,/-]*\d[\d\s.,:/%e+-]*\)?$/i;
+const DATE_WORDS = new RegExp(
+  ['long', 'short']
+    .flatMap(length => Info.months(length, {locale: 'en-US'}))
+    .concat('[ap]m$')
+    .join('|'),
+  'gi',
+);
+
+/** Whether a spreadsheet would run it, or turn it into a number or a date. */
+const needsApostrophe = text =>
+  FORMULA.test(text) || FIGURES.test(text.replace(DATE_WORDS, ''));
 
 const csvLine = cells =>
   stringify([cells], {
     record_delimiter: 'windows',
     quoted_string: true,
-    cast: {string: text => (NOT_READ_AS_TEXT.test(text) ? `'${text}` : text)},
+    cast: {string: text => (needsApostrophe(text) ? `'${text}` : text)},
   });
 
 // Without the byte order mark, Excel does not read the file as UTF-8.

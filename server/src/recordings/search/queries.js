@@ -13,6 +13,9 @@ function isWithOneOf(numbers) {
     : isKnown;
 }
 
+// As a number, since PostgreSQL does not read every year as JavaScript writes it.
+const timestamp = text => sql`to_timestamp(${Date.parse(text) / 1000})`;
+
 const FILTERS = {
   callers: isWithOneOf,
   numbers: isWithOneOf,
@@ -24,8 +27,8 @@ const FILTERS = {
   direction: direction => sql`recordings.direction = ${direction}`,
   voicemail: wanted =>
     wanted ? sql`recordings.voicemail` : sql`not recordings.voicemail`,
-  from: time => sql`recordings.started_at >= ${new Date(time)}`,
-  before: time => sql`recordings.started_at < ${new Date(time)}`,
+  from: time => sql`recordings.started_at >= ${timestamp(time)}`,
+  before: time => sql`recordings.started_at < ${timestamp(time)}`,
 };
 
 export const filtered = (db, {userId, filters}) =>

@@ -48,8 +48,8 @@ export function searchRoutes({db}) {
     return readShelves(search);
   }
 
-  async function find({query, numbers = [], ...search}) {
-    if (numbers.length === 0) {
+  async function find({query, numbers, ...search}) {
+    if (!numbers?.length) {
       return query ? findByText(search) : findFiltered(db, search);
     }
     const found = await Promise.all([
@@ -60,12 +60,12 @@ export function searchRoutes({db}) {
     return [...byId.values()].sort(byNewest);
   }
 
-  async function searchRecordings({userId, body}) {
+  async function searchRecordings({userId, query, body}) {
     const search = {
       ...body,
       ...parseQuery(body.query),
       userId,
-      cursor: readCursor(body.cursor),
+      cursor: readCursor(body.cursor ?? query.cursor),
       limit: body.limit + 1,
     };
     const {rows, nextCursor} = pageOf(await find(search), body.limit);

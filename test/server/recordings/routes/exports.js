@@ -74,6 +74,9 @@ export function testExports(server) {
     await owner.api.ok(`PUT /recordings/${id}/notes/${randomUUID()}`, {
       text: 'He said "no",\nthen yes',
     });
+    const names = {'+14165550123': 'May\x005'};
+    const [named] = (await exportZip(owner, {names})).index;
+    assert.equal(named.Name, "'May 5");
     const [row] = (await exportZip(owner)).index;
     assert.deepEqual(
       [row['Audio file'], row.Number, row.Title, row.Tags, row.Notes],

@@ -100,7 +100,7 @@ export function testSearch(server) {
     ]) {
       assert.deepEqual(idsOf(await search(query)), [ann.id], query);
     }
-    assert.deepEqual(idsOf(await search('ann', {numbers: ['+14165550123']})), [
+    assert.deepEqual(idsOf(await search('ann', {numbers: ['416.555.0123']})), [
       other.id,
       ann.id,
     ]);
@@ -140,6 +140,7 @@ export function testSearch(server) {
       [{callers: []}, []],
       [{from: '2024-05-31T14:00:00-10:00'}, [last, mid]],
       [{before: '2024-06-01T00:00:00Z'}, [old]],
+      [{from: '0000-01-01T00:00:00Z'}, [last, mid, old]],
     ];
     for (const [filters, expected] of cases) {
       for (const query of ['', 'order']) {
@@ -150,6 +151,17 @@ export function testSearch(server) {
         );
       }
     }
+  });
+
+  test('a search takes its cursor in the body or the address, and refuses a misspelt filter', async () => {
+    const {api, record, search} = await ownerOn(server);
+    const [older] = [await record(), await record()];
+    const route = 'POST /recordings/search';
+    const {nextCursor: cursor} = await api.ok(route, {limit: 1, cursor: null});
+    const {recordings} = await api.ok(`${route}?cursor=${cursor}`, {});
+    assert.deepEqual(idsOf(recordings), [older.id]);
+    assert.deepEqual(await search('', {cursor}), recordings);
+    assert.equal((await api(route, {filters: {tag: 'A'}})).status, 400);
   });
 
   test('any title is found by its own text, and no query is an error', async () => {
@@ -166,7 +178,8 @@ export function testSearch(server) {
     await fc.assert(
       fc.asyncProperty(text, async title => {
         await api.ok(`PATCH /recordings/${id}`, {title});
-        const findsIt = parseQuery(title).terms.length > 0 || !title.trim();
+        const findsIt =
+          parseQuery(title.toWellFormed()).terms.length > 0 || !title.trim();
         assert.deepEqual(idsOf(await search(title)), findsIt ? [id] : []);
       }),
       {seed: 11, numRuns: 40},

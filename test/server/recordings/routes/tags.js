@@ -13,6 +13,8 @@ export function testTags(server) {
       ['Client A', ' client  a '],
       ['Café', 'CAFE\u0301'],
       ['Straße', 'STRASSE'],
+      ['Pasted', '\u202aPasted\u202c'],
+      ['❤', '❤\ufe0f'],
     ]) {
       const tag = await api.ok('POST /tags', {name});
       assert.deepEqual(
@@ -27,7 +29,7 @@ export function testTags(server) {
     const statusOf = async name => (await api('POST /tags', {name})).status;
     assert.equal(await statusOf('👩‍👩‍👧'.repeat(30)), 200);
     assert.equal(await statusOf('a'.repeat(31)), 400);
-    assert.equal(await statusOf('  '), 400);
+    assert.equal(await statusOf(' \u200b '), 400);
   });
 
   test('a replayed creation finds its tag even after a rename', async () => {
