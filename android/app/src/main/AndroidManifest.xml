@@ -29,6 +29,9 @@
     <uses-permission android:name="android.permission.READ_PHONE_STATE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
+    <!-- A tablet may lack the system service that every call goes through. -->
+    <uses-feature android:name="android.hardware.telephony" android:required="true" />
+
     <application
         android:name=".MainApplication"
         android:allowBackup="false"
