@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
 import {existsSync} from 'node:fs';
-import {join} from 'node:path';
 import {after, test} from 'node:test';
 import {startCarrier} from '../../../dev/carrier/index.js';
 import {CONVERSATIONS} from '../../../dev/samples/index.js';
+import {spoolPath} from '../../../server/adapters/spool/format.js';
+import {spoolFolderOf} from '../../../server/bin/dataFolder.js';
 import {readWav} from '../../support/audio.js';
 import {runSaidso, spawnSaidso, startServed} from '../../support/command.js';
 import {assertSurvived} from '../../support/crashes.js';
@@ -43,7 +44,7 @@ after(async () => {
 });
 
 const carries = (node, {callId}) =>
-  existsSync(join(node.dataDir, 'spool', callId));
+  existsSync(spoolPath(spoolFolderOf(node), callId));
 
 /** Calls until Kamailio puts one on `node`. The app is always connected to the survivor. */
 async function callLandingOn(node, t) {
