@@ -3,6 +3,8 @@
 process.on('SIGINT', () => {});
 process.on('SIGTERM', () => {});
 
+process.title = 'saidso-media';
+
 let engine;
 
 // A send fails only when the server has gone, which `disconnect` deals with.

@@ -50,7 +50,7 @@ const enginePid = () =>
   Number(
     execFileSync('ps', ['-A', '-ww', '-o', 'pid,ppid,args'], {
       encoding: 'utf8',
-    }).match(new RegExp(`^ *(\\d+) +${process.pid} .*engineMain`, 'm'))[1],
+    }).match(new RegExp(`^ *(\\d+) +${process.pid} .*saidso-media`, 'm'))[1],
   );
 
 test('a killed media process fails its calls, keeps their audio, and is replaced', async t => {
