@@ -30,16 +30,16 @@ export function createApp(plugged) {
       <GestureHandlerRootView style={styles.root}>
         <StatusBar barStyle="light-content" />
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
-            <Provider store={runtime.store}>
+          <Provider store={runtime.store}>
+            <ErrorBoundary FallbackComponent={CrashScreen}>
               <QueryClientProvider client={runtime.queryClient}>
                 <ServicesContext value={services}>
                   <RootNavigator />
                 </ServicesContext>
               </QueryClientProvider>
-            </Provider>
-          </ErrorBoundary>
-          <ToastHost />
+            </ErrorBoundary>
+            <ToastHost />
+          </Provider>
         </SafeAreaProvider>
       </GestureHandlerRootView>
     );

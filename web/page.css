@@ -2,6 +2,8 @@ html,
 body,
 #root {
   height: 100%;
+  /* A phone's browser would reload the page on a pull, and so end a call. */
+  overscroll-behavior-y: none;
 }
 
 body {

@@ -2,6 +2,9 @@
 const namesIn = path => path.split('/').filter(Boolean);
 
 export async function openFolder(path, options) {
+  if (!navigator.storage) {
+    throw new Error('A browser keeps files only for a site served over HTTPS.');
+  }
   let folder = await navigator.storage.getDirectory();
   for (const name of namesIn(path)) {
     folder = await folder.getDirectoryHandle(name, options);

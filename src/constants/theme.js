@@ -47,7 +47,6 @@ export const sizes = {
   field: 48,
   button: 56,
   column: 560,
-  tallScreen: 740,
 };
 
 export const fonts = {

@@ -29,10 +29,7 @@ export function useArchiveSearch() {
         ? {
             query,
             // Names stay on the device; the server gets their numbers.
-            numbers: numbersFor(query.replace(/["“”]/g, '')).slice(
-              0,
-              MOST_NUMBERS,
-            ),
+            numbers: numbersFor(query).slice(0, MOST_NUMBERS),
             filters: toSearchFilters(filters),
             limit: PAGE_SIZE,
           }

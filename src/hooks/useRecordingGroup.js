@@ -8,8 +8,8 @@ import {useCallerGroups} from './useCallerGroups';
 import {useRecordingsByDay} from './useRecordings';
 import {useTags} from './useTags';
 
-/** The recordings of one tag, or of one caller under all of their numbers. */
-export function useRecordingGroup(params = {}) {
+/** The recordings of one tag, or of one caller under all of their numbers, that `within` finds. */
+export function useRecordingGroup(params = {}, within) {
   const tagId = useSelector(state => selectTagId(state, params.tagId));
   const tag = useTags().tags.find(({id}) => id === tagId);
   const e164 = callerFromParam(params.caller);
@@ -18,8 +18,14 @@ export function useRecordingGroup(params = {}) {
   const caller = groups.find(({numbers}) => numbers.includes(e164));
 
   const search = useMemo(
-    () => ({filters: tagId ? {tagId} : {callers: caller?.numbers ?? [e164]}}),
-    [tagId, caller, e164],
+    () => ({
+      ...within,
+      filters: {
+        ...within?.filters,
+        ...(tagId ? {tagId} : {callers: caller?.numbers ?? [e164]}),
+      },
+    }),
+    [within, tagId, caller, e164],
   );
   const about = tagId
     ? {
@@ -36,5 +42,5 @@ export function useRecordingGroup(params = {}) {
         numbers: caller?.name ? caller.numbers.map(formatNumber) : [],
       };
 
-  return {tag, about, ...useRecordingsByDay(search)};
+  return {tag, about, ...useRecordingsByDay(search, {keepPrevious: true})};
 }

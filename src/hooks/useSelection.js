@@ -1,7 +1,6 @@
-import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useMemo, useState} from 'react';
-import {BackHandler, Platform} from 'react-native';
 import {SELECTION_LIMIT} from '../api/recordings';
+import {useBackButton} from './useBackButton';
 
 const byId = recordings =>
   new Map(recordings.slice(0, SELECTION_LIMIT).map(row => [row.id, row]));
@@ -9,20 +8,8 @@ const byId = recordings =>
 /** The recordings ticked in a list. */
 export function useSelection() {
   const [picked, setPicked] = useState(null);
-  const active = picked !== null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (!active || Platform.OS !== 'android') {
-        return undefined;
-      }
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        setPicked(null);
-        return true;
-      });
-      return () => back.remove();
-    }, [active]),
-  );
+  const end = useCallback(() => setPicked(null), []);
+  useBackButton(picked !== null, end);
 
   return useMemo(() => {
     const recordings = [...(picked?.values() ?? [])];
@@ -39,7 +26,7 @@ export function useSelection() {
             ? recordings.filter(({id}) => id !== row.id)
             : [...recordings, row],
         ),
-      end: () => setPicked(null),
+      end,
     };
-  }, [picked]);
+  }, [picked, end]);
 }

@@ -50,7 +50,7 @@ export function useTurnMenu({id, remoteE164, startedAt}) {
     const theirs = turn.speaker === 'them';
     const quote = formatQuote(turn, theirs ? callerName : 'Me', startedAt);
     const moment = formatDuration(turn.startSec);
-    return openMenu(`${theirs ? callerName : 'You'} at ${moment}`, [
+    return openMenu(`${moment} · ${theirs ? callerName : 'You'}`, [
       {
         label: 'Copy quote',
         detail: 'With its speaker and time',

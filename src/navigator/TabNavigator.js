@@ -1,6 +1,8 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {TabDock} from '../components/common/TabDock';
 import {MiniPlayer} from '../components/feature/player/MiniPlayer';
+import {useShort} from '../hooks/useShort';
+import {ROUTES} from './config/routeNames';
 import {TAB_ROUTES} from './config/routes';
 import {screensOf} from './screensOf';
 import {TabScene} from './TabScene';
@@ -8,11 +10,13 @@ import {TabScene} from './TabScene';
 const Tabs = createBottomTabNavigator();
 
 const drawScene = ({children}) => <TabScene>{children}</TabScene>;
-const drawDock = props => (
-  <TabDock {...props}>
-    <MiniPlayer />
-  </TabDock>
-);
+const drawDock = props => <Dock {...props} />;
+
+function Dock(props) {
+  const {routeNames, index} = props.state;
+  const keypadNeedsRoom = useShort() && routeNames[index] === ROUTES.Dialer;
+  return <TabDock {...props}>{!keypadNeedsRoom && <MiniPlayer />}</TabDock>;
+}
 
 export function TabNavigator() {
   return (

@@ -1,7 +1,12 @@
 import NetInfo from '@react-native-community/netinfo';
 import {Platform} from 'react-native';
 import {onQueryData} from '../api/recordings/cache';
-import {recentQuery, recordingsIn} from '../api/recordings/queries';
+import {
+  detailQuery,
+  recentQuery,
+  recordingsIn,
+  transcriptQuery,
+} from '../api/recordings/queries';
 import {
   removeDownloads,
   saveDownload,
@@ -28,7 +33,7 @@ const UNMETERED = [
   ...Platform.select({web: ['unknown'], default: []}),
 ];
 
-/** Downloads the newest recordings on Wi-Fi, and clears the disk at sign-out. */
+/** Downloads the newest recordings and their transcripts on Wi-Fi, and clears the disk at sign-out. */
 export function keepDownloads({store, queryClient}) {
   const {dispatch, getState} = store;
   const tidied = Promise.allSettled([dispatch(tidyDownloads()), tidyExports()]);
@@ -64,6 +69,8 @@ export function keepDownloads({store, queryClient}) {
       try {
         await dispatch(saveDownload(row, {automatic: true}));
         await dispatch(removeDownloads(outdated()));
+        queryClient.prefetchQuery(detailQuery(row.id));
+        queryClient.prefetchQuery(transcriptQuery(row.id));
       } catch {
         // The next change of list or network tries this one again.
       }

@@ -1,4 +1,4 @@
-import {foldText, toE164} from '#contract';
+import {parseQuery, toE164, wordsOf} from '#contract';
 
 const CONTACTS_PER_SLICE = 200;
 const NUMBER_QUERY = /^[^\p{L}]*\d[^\p{L}]*$/u;
@@ -26,7 +26,7 @@ function entriesOf(contact) {
         name,
         label,
         e164,
-        words: ` ${foldText(name)}`,
+        words: ` ${wordsOf(name).join(' ')} `,
       });
     }
   }
@@ -34,7 +34,10 @@ function entriesOf(contact) {
 }
 
 function findByName(entries, query) {
-  const parts = foldText(query).split(/\s+/).filter(Boolean);
+  const parts = wordsOf(query);
+  if (parts.length === 0) {
+    return query.trim() ? [] : entries;
+  }
   const atWordStart = [];
   const inside = [];
   for (const entry of entries) {
@@ -43,6 +46,16 @@ function findByName(entries, query) {
     }
   }
   return atWordStart.concat(inside);
+}
+
+// As with spoken words, only a start counts: "rent" must not find calls with Trent.
+function findAsSpoken(entries, query) {
+  const sought = parseQuery(query).terms.map(
+    ({words, prefix}) => ` ${words.join(' ')}${prefix ? '' : ' '}`,
+  );
+  return sought.length > 0
+    ? entries.filter(({words}) => sought.every(term => words.includes(term)))
+    : [];
 }
 
 function findByNumber(entries, query) {
@@ -61,10 +74,9 @@ function bookOf(entries, count) {
     search: query =>
       (NUMBER_QUERY.test(query) ? findByNumber : findByName)(entries, query),
     /** The numbers of the contacts whose names match. */
-    numbersFor: query =>
-      query.trim()
-        ? [...new Set(findByName(entries, query).map(({e164}) => e164))]
-        : [],
+    numbersFor: query => [
+      ...new Set(findAsSpoken(entries, query).map(({e164}) => e164)),
+    ],
   };
 }
 

@@ -1,7 +1,11 @@
 import {Linking, Platform} from 'react-native';
+import {timeZoneField} from '#contract';
 
+/** A device with no zone set names one that the server refuses. */
 export const deviceTimeZone = () =>
-  Intl.DateTimeFormat().resolvedOptions().timeZone;
+  timeZoneField
+    .catch('UTC')
+    .parse(Intl.DateTimeFormat().resolvedOptions().timeZone);
 
 export const phoneName = () =>
   Platform.OS === 'android'

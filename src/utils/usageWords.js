@@ -33,7 +33,9 @@ function talkDetail({
 
 const LINES = {
   talk: (entry, callerName) => ({
-    title: `Call ${entry.call?.direction === 'inbound' ? 'from' : 'to'} ${callerName}`,
+    title: entry.call
+      ? `Call ${entry.call.direction === 'inbound' ? 'from' : 'to'} ${callerName}`
+      : 'Call',
     detail: talkDetail(entry),
   }),
   recorderDay: ({day}) => ({title: 'Recorder day', detail: formatDate(day)}),

@@ -141,18 +141,20 @@ test('offline, a download plays and tag edits survive a restart, then merge with
   expect([...tagIds].sort()).toEqual([theirs.id, kept.id].sort());
 });
 
-test('auto-download waits for Wi-Fi, and files go with their recording or the session', async () => {
+test('auto-download waits for Wi-Fi and brings transcripts, and files go with their recording or the session', async () => {
   const account = await signInPhone();
   const ids = [await record(account), await record(account)];
   network.switchTo('cellular');
   const {store, queryClient} = await startInBackground();
   store.dispatch(preferenceSet({autoDownload: true}));
   await queryClient.fetchInfiniteQuery(recentQuery);
-  await Promise.all(ids.map(id => queryClient.fetchQuery(transcriptQuery(id))));
   expect(network.sent.join()).not.toContain('/audio');
 
   network.switchTo('wifi');
   await eventually(() => downloadedIds().length === 2);
+  await whenStored(
+    texts => texts.filter(text => text.includes('"segments"')).length === 2,
+  );
   expect(files.native.mkdir).toHaveBeenCalledWith(
     expect.stringMatching(/recordings$/),
     {NSURLIsExcludedFromBackupKey: true},

@@ -182,17 +182,19 @@ describe('a typed day', () => {
   const read = days => filtersForm.safeParse({...NO_FILTERS, ...days});
 
   test.each([
-    '2027-01-05',
-    ' 2027/1/5 ',
-    'Jan 5, 2027',
-    '5 january 2027',
-    '２０２７-０１-０５',
+    '2027-09-25',
+    ' 2027/9/25 ',
+    '09/25/2027',
+    '25.9.2027',
+    'Sept. 25th, 2027',
+    '25 september 2027',
+    '２０２７-０９-２５',
   ])('%j is understood', from => {
-    expect(read({from}).data.from).toBe('2027-01-05');
+    expect(read({from}).data.from).toBe('2027-09-25');
   });
 
   test.each([
-    [{from: '3/4/2027'}, /Write it like/],
+    [{from: '3/4/2027'}, /could be the month/],
     [{from: '2027-02-30'}, /Write it like/],
     [{from: '2027-01-05', to: 'Jan 4, 2027'}, /before the first day/],
   ])('%j is refused with the reason', (days, reason) => {

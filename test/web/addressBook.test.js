@@ -51,6 +51,16 @@ test('search ignores case, accents and word order, and puts word starts first', 
   assert.deepEqual(numbersFor(' '), []);
 });
 
+test('a word sought in calls names only those whose name starts with it', async () => {
+  const {numbersFor} = await indexContacts([
+    contact('Trent Laurent', '4165550101'),
+    contact('Ace-Rentals 東京店', '4165550102'),
+  ]);
+  assert.deepEqual(numbersFor('rent'), ['+14165550102']);
+  assert.deepEqual(numbersFor('京店'), ['+14165550102']);
+  assert.deepEqual(numbersFor('“rent”'), []);
+});
+
 test('other work gets its turn while a large book is read', async () => {
   const crowd = Array.from({length: 1000}, (_, at) =>
     contact(`Person ${at}`, `416555${1000 + at}`),

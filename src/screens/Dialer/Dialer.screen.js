@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Keyboard, useWindowDimensions, View} from 'react-native';
+import {Keyboard, View} from 'react-native';
 import {Button, IconButton, Page, SearchField} from '../../components/common';
 import {TabHeader} from '../../components/common/TabHeader';
 import {Keypad} from '../../components/feature/call/Keypad';
@@ -7,6 +7,7 @@ import {ContactCard} from '../../components/feature/contacts/ContactCard';
 import {ContactResults} from '../../components/feature/contacts/ContactResults';
 import {NumberField} from '../../components/feature/dialer/NumberField';
 import {sizes} from '../../constants/theme';
+import {useShort} from '../../hooks/useShort';
 import {useDialer} from '../../hooks/useDialer';
 import {useHardwareKeys} from '../../hooks/useHardwareKeys';
 import {styles} from './Dialer.style';
@@ -21,7 +22,7 @@ function callButtonFor({destination, keys, online}) {
 }
 
 function DialPad({dialer}) {
-  const tall = useWindowDimensions().height >= sizes.tallScreen;
+  const tall = !useShort();
   const {suggestion} = dialer;
   useHardwareKeys(dialer);
   return (
@@ -72,7 +73,7 @@ export function DialerScreen() {
   return (
     <Page
       scroll={!searching}
-      contentStyle={!searching && styles.pad}
+      contentStyle={styles.pad}
       header={
         <>
           <TabHeader />

@@ -36,7 +36,7 @@ export function HomeScreen() {
           <Notices />
         </>
       )}
-      <ArchiveSearch {...searchBox} />
+      <ArchiveSearch {...searchBox} query={list.query} />
       {!search && (
         <Segmented
           label="Browse"

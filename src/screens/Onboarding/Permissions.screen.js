@@ -1,14 +1,8 @@
 import {useMutation, useQueryClient} from '@tanstack/react-query';
 import {useState} from 'react';
 import {Platform} from 'react-native';
-import {
-  AppText,
-  Button,
-  Page,
-  Section,
-  StackHeader,
-} from '../../components/common';
-import {PermissionRow} from '../../components/feature/onboarding/PermissionRow';
+import {AppText, Button, Page, StackHeader} from '../../components/common';
+import {PermissionList} from '../../components/feature/onboarding/PermissionList';
 import {PERMISSION_NAMES} from '../../constants/permissions';
 import {permissionKey} from '../../hooks/usePermission';
 import {ROUTES} from '../../navigator/config/routeNames';
@@ -49,15 +43,9 @@ export function PermissionsScreen({navigation}) {
       <AppText variant="small">
         You can go on without any of these, and allow them later in Settings.
       </AppText>
-      <Section>
-        {PERMISSION_NAMES.map(name => (
-          <PermissionRow
-            key={name}
-            name={name}
-            onAnswer={() => setAnswered(names => [...names, name])}
-          />
-        ))}
-      </Section>
+      <PermissionList
+        onAnswer={name => setAnswered(names => [...names, name])}
+      />
     </Page>
   );
 }

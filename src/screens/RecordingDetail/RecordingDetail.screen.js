@@ -5,14 +5,23 @@ import {
   StackHeader,
 } from '../../components/common';
 import {DetailBody} from '../../components/feature/detail/DetailBody';
+import {FindBar} from '../../components/feature/detail/FindBar';
 import {Unanswered} from '../../components/feature/recordings/Unanswered';
 import {useRecording} from '../../hooks/useRecording';
 import {useRecordingActions} from '../../hooks/useRecordingActions';
+import {useTranscriptFind} from '../../hooks/useTranscriptFind';
 
-function HeaderActions(props) {
+function HeaderActions({onFind, ...props}) {
   const {exportAudio, showMenu} = useRecordingActions(props);
   return (
     <>
+      {props.transcript?.segments.length > 0 && (
+        <IconButton
+          icon="magnify"
+          label="Find in transcript"
+          onPress={onFind}
+        />
+      )}
       <IconButton
         icon="share-variant-outline"
         label="Export"
@@ -43,6 +52,7 @@ function Absent({gone, query, onLeave}) {
 export function RecordingDetailScreen({navigation, route}) {
   const {recordingId, atSec} = route.params;
   const {recording, gone, detail, transcript} = useRecording(recordingId);
+  const find = useTranscriptFind(transcript.data?.segments);
   const leave = () => navigation.goBack();
 
   const header = (
@@ -52,6 +62,7 @@ export function RecordingDetailScreen({navigation, route}) {
           recording={recording}
           detail={detail.data}
           transcript={transcript.data}
+          onFind={() => find.setText('')}
           onDeleted={leave}
         />
       )}
@@ -59,13 +70,16 @@ export function RecordingDetailScreen({navigation, route}) {
   );
 
   return (
-    <Page scroll={false} header={header}>
+    <Page
+      scroll={false}
+      header={find.active ? <FindBar find={find} /> : header}>
       {recording ? (
         <DetailBody
           key={recordingId}
           recording={recording}
           detail={detail}
           transcript={transcript}
+          find={find}
           openAtSec={Number(atSec) || null}
         />
       ) : (

@@ -10,7 +10,10 @@ import {
 import {MiniPlayer} from '../../components/feature/player/MiniPlayer';
 import {ArchiveBanner} from '../../components/feature/recordings/ArchiveBanner';
 import {ArchiveList} from '../../components/feature/recordings/ArchiveList';
+import {ArchiveSearch} from '../../components/feature/recordings/ArchiveSearch';
+import {EmptyArchive} from '../../components/feature/recordings/EmptyArchive';
 import {SelectionBar} from '../../components/feature/recordings/SelectionBar';
+import {useArchiveSearch} from '../../hooks/useArchiveSearch';
 import {useRecordingGroup} from '../../hooks/useRecordingGroup';
 import {useSelection} from '../../hooks/useSelection';
 import {useTagMenu} from '../../hooks/useTagMenu';
@@ -39,7 +42,8 @@ function About({name, count, avatar, numbers = []}) {
 }
 
 export function RecordingGroupScreen({navigation, route}) {
-  const {tag, about, all, ...list} = useRecordingGroup(route.params);
+  const {search, clear, ...searchBox} = useArchiveSearch();
+  const {tag, about, all, ...list} = useRecordingGroup(route.params, search);
   const selection = useSelection();
   const showMenu = useTagMenu({onDeleted: navigation.goBack});
 
@@ -66,16 +70,28 @@ export function RecordingGroupScreen({navigation, route}) {
           <>
             <ArchiveBanner query={list.query} />
             {about.name && <About {...about} />}
+            {(search || about.count > 1) && (
+              <ArchiveSearch
+                {...searchBox}
+                query={list.query}
+                placeholder="Search these calls"
+                withTags={!tag}
+              />
+            )}
           </>
         }
         empty={
-          <EmptyState
-            icon="waveform"
-            title="No recordings here"
-            message={
-              tag && 'Open a recording and tap “Add tag” to put it here.'
-            }
-          />
+          search ? (
+            <EmptyArchive view="search" onClearSearch={clear} />
+          ) : (
+            <EmptyState
+              icon="waveform"
+              title="No recordings here"
+              message={
+                tag && 'Open a recording and tap “Add tag” to put it here.'
+              }
+            />
+          )
         }
       />
       <MiniPlayer floating />

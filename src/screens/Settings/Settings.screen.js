@@ -1,4 +1,3 @@
-import {Platform} from 'react-native';
 import {
   ErrorState,
   LoadingState,
@@ -8,8 +7,7 @@ import {
   Section,
   StackHeader,
 } from '../../components/common';
-import {ContactsRow} from '../../components/feature/contacts/ContactsRow';
-import {PermissionRow} from '../../components/feature/onboarding/PermissionRow';
+import {PermissionList} from '../../components/feature/onboarding/PermissionList';
 import {ArchiveSettings} from '../../components/feature/recordings/ArchiveSettings';
 import {CallSettings} from '../../components/feature/settings/CallSettings';
 import {EmailRow} from '../../components/feature/settings/EmailRow';
@@ -29,15 +27,7 @@ export function SettingsScreen() {
       {isLoading && <LoadingState />}
       {!account && error && <ErrorState error={error} onRetry={refetch} />}
       <ArchiveSettings />
-      <Section title="Permissions">
-        <PermissionRow name="microphone" />
-        <PermissionRow name="notifications" />
-        {Platform.OS === 'web' ? (
-          <ContactsRow />
-        ) : (
-          <PermissionRow name="contacts" />
-        )}
-      </Section>
+      <PermissionList title="Permissions" />
       <Section title="Account">
         {account && <EmailRow email={account.user.email} />}
         <Row

@@ -12,11 +12,14 @@ import {z} from 'zod';
 const DAY = 'YYYY-MM-DD';
 const SPELLINGS = [
   'YYYY-M-D',
+  'M-D-YYYY',
+  'D-M-YYYY',
   'MMM-D-YYYY',
   'MMMM-D-YYYY',
   'D-MMM-YYYY',
   'D-MMMM-YYYY',
 ];
+const HOW_TO_WRITE = 'Write it like 2027-01-31 or Jan 31, 2027.';
 
 export const KINDS = {
   inbound: {label: 'Incoming', filter: {direction: 'inbound'}},
@@ -37,25 +40,29 @@ export const recentPeriods = () => [
   lastDays('Last 30 days', 30),
 ];
 
-// 3/4/2027 is March in the US and April in Canada, so it is not among them.
-const readDay = text =>
-  moment(
-    text
-      .normalize('NFKC')
-      .replace(/[\s,./–-]+/g, '-')
-      .replace(/\b0(?=\d\b)/g, ''),
-    SPELLINGS,
-    true,
-  );
+/** Every day that `text` could mean: 3/4/2027 is March in the US and April in Canada. */
+function daysMeant(text) {
+  const parts = text
+    .normalize('NFKC')
+    .replace(/(\d)(st|nd|rd|th)\b/gi, '$1')
+    .replace(/\bsept\b/i, 'sep')
+    .replace(/[\s,./–-]+/g, '-')
+    .replace(/\b0(?=\d\b)/g, '');
+  const days = SPELLINGS.map(spelling => moment(parts, spelling, true))
+    .filter(day => day.isValid())
+    .map(day => day.format(DAY));
+  return [...new Set(days)];
+}
 
 const dayField = z
   .string()
   .trim()
+  .refine(text => !text || daysMeant(text).length > 0, HOW_TO_WRITE)
   .refine(
-    text => !text || readDay(text).isValid(),
-    'Write it like 2027-01-31 or Jan 31, 2027.',
+    text => daysMeant(text).length < 2,
+    `Either number could be the month. ${HOW_TO_WRITE}`,
   )
-  .transform(text => text && readDay(text).format(DAY));
+  .transform(text => text && daysMeant(text)[0]);
 
 export const filtersForm = z
   .object({kind: z.string(), tagId: z.string(), from: dayField, to: dayField})

@@ -78,6 +78,31 @@ test('a hit shows its passage and plays from that moment', async () => {
   assert.ok(atSec >= 45);
 });
 
+test('finding in a transcript steps through its turns and keeps each whole', async () => {
+  const long = `${'We spoke of many things. '.repeat(8)}Then the café’s rent came up.`;
+  const filler = Array.from({length: 30}, (_, at) => said('I see.', 2 + at));
+  const {page} = await openArchive({
+    calls: [
+      {
+        durationSec: 60,
+        segments: [said(long), ...filler, said('Rents are rising.', 50)],
+      },
+    ],
+  });
+  await listedRows(page).click();
+  await button(page, 'Find in transcript').click();
+  await page.getByRole('searchbox', {name: 'Find in transcript'}).fill('RENT');
+  await shown(page, '1 of 2').waitFor();
+  const current = page.locator('[aria-current]');
+  await shown(current, long).waitFor();
+  assert.equal(await current.getByTestId('found').innerText(), 'rent');
+
+  await button(page, 'Next match').click();
+  await shown(current, 'Rents are rising.').waitFor();
+  await button(page, 'Stop finding').click();
+  assert.equal(await page.getByTestId('found').count(), 0);
+});
+
 test('filters narrow the list by date, direction, voicemail and tag', async () => {
   const {page, api, ids} = await openArchive({
     calls: [

@@ -9,14 +9,8 @@ import {styles} from './style';
 const BOTTOM_LEFT = {x: 0, y: 1};
 const TOP_RIGHT = {x: 1, y: 0};
 
-export function Page({
-  header,
-  footer,
-  scroll = true,
-  refreshControl,
-  contentStyle,
-  children,
-}) {
+/** Without `scroll`, the children bring their own list and keep it to the column. */
+export function Page({header, footer, scroll = true, contentStyle, children}) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
@@ -41,14 +35,11 @@ export function Page({
         {scroll ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
             contentContainerStyle={[styles.content, contentStyle]}>
             {children}
           </ScrollView>
         ) : (
-          <View style={[styles.column, styles.fill, contentStyle]}>
-            {children}
-          </View>
+          <View style={styles.fill}>{children}</View>
         )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

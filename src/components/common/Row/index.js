@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {AppText} from '../core/AppText';
 import {Icon} from '../core/Icon';
-import {ToggleTrack} from '../core/Toggle';
+import {ToggleTrack} from '../core/ToggleTrack';
 import {Touchable} from '../core/Touchable';
 import {styles} from './style';
 

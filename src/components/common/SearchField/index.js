@@ -1,9 +1,10 @@
 import {Icon} from '../core/Icon';
 import {IconButton} from '../core/IconButton';
+import {Spinner} from '../core/Spinner';
 import {TextField} from '../core/TextField';
 import {styles} from './style';
 
-export function SearchField({label, trailing, ...props}) {
+export function SearchField({label, busy, trailing, ...props}) {
   return (
     <TextField
       role="searchbox"
@@ -13,7 +14,11 @@ export function SearchField({label, trailing, ...props}) {
       autoCorrect={false}
       enterKeyHint="search"
       leading={
-        <Icon name="magnify" size={22} tone="muted" style={styles.lens} />
+        busy ? (
+          <Spinner style={styles.lens} />
+        ) : (
+          <Icon name="magnify" size={22} tone="muted" style={styles.lens} />
+        )
       }
       trailing={
         <>

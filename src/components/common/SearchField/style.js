@@ -2,5 +2,5 @@ import {StyleSheet} from 'react-native';
 import {space} from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  lens: {marginLeft: space.md, marginRight: -space.xs},
+  lens: {width: 22, marginLeft: space.md, marginRight: -space.xs},
 });

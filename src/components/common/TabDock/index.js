@@ -44,18 +44,17 @@ export function TabDock({state, descriptors, navigation, insets, children}) {
   return (
     <View style={styles.dock}>
       <View style={styles.slot}>{children}</View>
-      <View
-        role="tablist"
-        aria-label="Main"
-        style={[styles.bar, {paddingBottom: insets.bottom}]}>
-        {state.routes.map((route, index) => (
-          <Tab
-            key={route.key}
-            {...descriptors[route.key].options}
-            selected={index === state.index}
-            onPress={() => open(route)}
-          />
-        ))}
+      <View style={[styles.bar, {paddingBottom: insets.bottom}]}>
+        <View role="tablist" aria-label="Main" style={styles.tabs}>
+          {state.routes.map((route, index) => (
+            <Tab
+              key={route.key}
+              {...descriptors[route.key].options}
+              selected={index === state.index}
+              onPress={() => open(route)}
+            />
+          ))}
+        </View>
       </View>
     </View>
   );

@@ -3,14 +3,14 @@ import {colors, column, radius, space} from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
   // The page, or the slot's content, shows behind the bar's round corners.
-  dock: {...column, marginTop: -radius.md},
+  dock: {marginTop: -radius.md},
   slot: {minHeight: radius.md, marginBottom: -radius.md},
   bar: {
-    flexDirection: 'row',
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.md,
     borderTopRightRadius: radius.md,
   },
+  tabs: {...column, flexDirection: 'row'},
   tab: {
     flex: 1,
     alignItems: 'center',

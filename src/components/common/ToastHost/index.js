@@ -2,8 +2,10 @@ import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import {useSelector} from 'react-redux';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {navigationRef} from '../../../navigator/navigationRef';
+import {selectPlayer} from '../../../stores/slices/player';
 import {AppText} from '../core/AppText';
 import {Button} from '../core/Button';
 import {Card} from '../core/Card';
@@ -12,6 +14,7 @@ import {styles} from './style';
 
 // Clears the tab bar, or a screen's main button.
 const LIFT = 88;
+const MINI_PLAYER_HEIGHT = 46;
 
 function ToastCard({message, failed, action, hide}) {
   useAnnouncement(message);
@@ -66,7 +69,10 @@ const CONFIG = {info: draw, error: draw};
 
 export function ToastHost() {
   const {bottom} = useSafeAreaInsets();
+  const lift = useSelector(state =>
+    selectPlayer(state).track ? LIFT + MINI_PLAYER_HEIGHT : LIFT,
+  );
   return (
-    <Toast config={CONFIG} position="bottom" bottomOffset={bottom + LIFT} />
+    <Toast config={CONFIG} position="bottom" bottomOffset={bottom + lift} />
   );
 }

@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {useThisMinute} from '../../../../hooks/useThisMinute';
+import {useThisMinute} from '../../../../hooks/useClock';
 import {summarisePlan} from '../../../../utils/planWords';
 import {AppText, Card, ProgressBar} from '../../../common';
 import {styles} from './style';

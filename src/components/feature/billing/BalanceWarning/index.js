@@ -1,6 +1,6 @@
 import {usePlan} from '../../../../hooks/usePlan';
 import {usePurchasePrompt} from '../../../../hooks/usePurchasePrompt';
-import {useThisMinute} from '../../../../hooks/useThisMinute';
+import {useThisMinute} from '../../../../hooks/useClock';
 import {remedyFor} from '../../../../utils/offers';
 import {warningFor} from '../../../../utils/planWords';
 import {Banner} from '../../../common';

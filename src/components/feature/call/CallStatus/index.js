@@ -1,6 +1,6 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import {formatNumber} from '#contract';
-import {sizes} from '../../../../constants/theme';
+import {useShort} from '../../../../hooks/useShort';
 import {useAnnouncement} from '../../../../hooks/useAnnouncement';
 import {useCallClock} from '../../../../hooks/useCallClock';
 import {alertsFor, statusOf} from '../../../../utils/callWords';
@@ -11,7 +11,7 @@ const LONG_NAME = 18;
 
 /** Who is on the line, for how long, and anything that has gone wrong. */
 export function CallStatus({call, name}) {
-  const short = useWindowDimensions().height < sizes.tallScreen;
+  const short = useShort();
   const elapsedSec = useCallClock(call);
   const alerts = call.phase === 'ended' ? [] : alertsFor(call, elapsedSec);
   const number = formatNumber(call.remoteE164);

@@ -1,5 +1,5 @@
-import {useWindowDimensions, View} from 'react-native';
-import {sizes} from '../../../../constants/theme';
+import {View} from 'react-native';
+import {useShort} from '../../../../hooks/useShort';
 import {AppText, Icon, Touchable} from '../../../common';
 import {fills, styles} from './style';
 
@@ -12,7 +12,7 @@ export function RoundAction({
   captioned = true,
   ...props
 }) {
-  const short = useWindowDimensions().height < sizes.tallScreen;
+  const short = useShort();
   const bright = fills[on ? 'on' : fill];
   return (
     <Touchable

@@ -16,7 +16,7 @@ export function ContactCard({contact: {name, label, e164}, onChoose, style}) {
           {name}
         </AppText>
         <AppText variant="caption" tone="muted">
-          {label ? `${label} · ` : null}
+          {label && label !== 'other' ? `${label} · ` : null}
           <AppText tone="highlight" weight="semibold">
             {number}
           </AppText>

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {space} from '../../../../constants/theme';
+import {column, space} from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  list: {paddingHorizontal: space.lg, paddingBottom: space.lg},
+  list: {...column, paddingHorizontal: space.lg, paddingBottom: space.lg},
   card: {marginBottom: space.sm},
 });

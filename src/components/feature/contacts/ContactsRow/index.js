@@ -2,9 +2,8 @@ import {useMutation} from '@tanstack/react-query';
 import Contacts from 'react-native-contacts';
 import {useAddressBook} from '../../../../hooks/useAddressBook';
 import {useToast} from '../../../../hooks/useToast';
+import {countOf} from '../../../../utils/archive/wording';
 import {Row, Spinner} from '../../../common';
-
-const counted = count => `${count} ${count === 1 ? 'contact' : 'contacts'}`;
 
 /** For browsers, which have no address book of their own. */
 export function ContactsRow() {
@@ -16,7 +15,7 @@ export function ContactsRow() {
       await Contacts.importFile(file);
       return (await refresh()).data.count;
     },
-    onSuccess: total => showToast(`${counted(total)} imported`),
+    onSuccess: total => showToast(`${countOf(total, 'contact')} imported`),
     onError: showError,
   });
 
@@ -26,7 +25,7 @@ export function ContactsRow() {
       title={count > 0 ? 'Replace contacts' : 'Import contacts'}
       detail={
         count > 0
-          ? `${counted(count)}, kept in this browser only`
+          ? `${countOf(count, 'contact')}, kept in this browser only`
           : 'From a vCard (.vcf) file. Names stay in this browser.'
       }
       trailing={importing.isPending ? <Spinner /> : undefined}

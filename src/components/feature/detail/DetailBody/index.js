@@ -1,8 +1,9 @@
 import {FlashList} from '@shopify/flash-list';
-import {useMemo, useState} from 'react';
+import {useEffect, useMemo, useState} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useFollowPlayback} from '../../../../hooks/useFollowPlayback';
 import {useNotes} from '../../../../hooks/useNotes';
+import {useOnline} from '../../../../hooks/useOnline';
 import {usePlayStatus} from '../../../../hooks/usePlayer';
 import {buildTimeline} from '../../../../utils/archive/timeline';
 import {Banner, Segmented} from '../../../common';
@@ -35,13 +36,15 @@ const KEEP_NO_POSITION = {disabled: true};
 const idOf = ({id}) => id;
 const typeOf = item => (item.paused ? 'pause' : 'entry');
 
-export function DetailBody({recording, detail, transcript, openAtSec}) {
+export function DetailBody({recording, detail, transcript, find, openAtSec}) {
   const {height} = useWindowDimensions();
-  const [paneName, setPaneName] = useState(PANES[0].value);
+  const [chosenPane, setPaneName] = useState(PANES[0].value);
+  const paneName = find.active ? 'transcript' : chosenPane;
   const [playerEnd, setPlayerEnd] = useState(USUAL_PLAYER_END);
-  const pinned = height - playerEnd >= ROOM_TO_PIN;
+  const pinned = find.active || height - playerEnd >= ROOM_TO_PIN;
   const [pastPlayer, setPastPlayer] = useState(false);
   const elsewhere = usePlayStatus(recording.id) === 'idle';
+  const online = useOnline();
   const {writeNote} = useNotes(recording.id);
 
   const timeline = useMemo(
@@ -52,9 +55,16 @@ export function DetailBody({recording, detail, transcript, openAtSec}) {
     recordingId: recording.id,
     timeline,
     openAtSec,
-    shown: paneName === 'transcript',
+    shown: paneName === 'transcript' && !find.active,
     free: pinned || pastPlayer,
   });
+  const foundAt = timeline.findIndex(({id}) => id === find.turnId);
+  useEffect(() => {
+    if (foundAt >= 0) {
+      list.current.scrollToIndex({index: foundAt, viewPosition: 0.2});
+    }
+  }, [list, foundAt]);
+
   const {
     before,
     items = [],
@@ -65,7 +75,9 @@ export function DetailBody({recording, detail, transcript, openAtSec}) {
     detail,
     transcript,
     timeline,
-    currentId,
+    currentId: find.turnId ?? currentId,
+    mark: find.mark,
+    online,
     writeNote,
   });
 
@@ -100,39 +112,42 @@ export function DetailBody({recording, detail, transcript, openAtSec}) {
 
   return (
     <>
-      {pinned && <View style={styles.gutter}>{top}</View>}
-      <View style={pinned ? styles.card : styles.fill}>
-        <FlashList
-          ref={list}
-          data={items}
-          keyExtractor={idOf}
-          getItemType={typeOf}
-          renderItem={({item}) => <View style={onCard}>{draw(item)}</View>}
-          maintainVisibleContentPosition={KEEP_NO_POSITION}
-          onLoad={onLoad}
-          onScroll={({nativeEvent}) =>
-            setPastPlayer(
-              !pinned &&
-                nativeEvent.contentOffset.y > playerEnd - CONTROLS_HEIGHT,
-            )
-          }
-          contentContainerStyle={pinned ? undefined : styles.scrolling}
-          ListHeaderComponent={
-            <>
-              {!pinned && top}
-              <View style={[styles.start, onCard, !pinned && styles.cardTop]}>
-                {before}
+      {pinned && !find.active && <View style={styles.gutter}>{top}</View>}
+      <View style={[styles.fill, pinned && styles.gutter]}>
+        <View style={pinned ? styles.card : styles.fill}>
+          <FlashList
+            ref={list}
+            data={items}
+            keyExtractor={idOf}
+            getItemType={typeOf}
+            renderItem={({item}) => <View style={onCard}>{draw(item)}</View>}
+            maintainVisibleContentPosition={KEEP_NO_POSITION}
+            keyboardShouldPersistTaps="handled"
+            onLoad={onLoad}
+            onScroll={({nativeEvent}) =>
+              setPastPlayer(
+                !pinned &&
+                  nativeEvent.contentOffset.y > playerEnd - CONTROLS_HEIGHT,
+              )
+            }
+            contentContainerStyle={pinned ? undefined : styles.scrolling}
+            ListHeaderComponent={
+              <>
+                {!pinned && top}
+                <View style={[styles.start, onCard, !pinned && styles.cardTop]}>
+                  {before}
+                </View>
+              </>
+            }
+            ListFooterComponent={
+              <View style={[styles.end, onCard, !pinned && styles.cardBottom]}>
+                {after}
               </View>
-            </>
-          }
-          ListFooterComponent={
-            <View style={[styles.end, onCard, !pinned && styles.cardBottom]}>
-              {after}
-            </View>
-          }
-        />
+            }
+          />
+        </View>
       </View>
-      {(elsewhere || pastPlayer) && <MiniPlayer floating />}
+      {(elsewhere || pastPlayer || find.active) && <MiniPlayer floating />}
     </>
   );
 }

@@ -25,12 +25,23 @@ const UNFINISHED = {
     message: 'The server could not transcribe this call.',
   },
 };
+const OFFLINE = {
+  icon: 'cloud-off-outline',
+  message: 'The whole transcript loads when you are back online.',
+};
 const NO_SPEECH = {
   icon: 'volume-off',
   message: 'No speech was heard in this call.',
 };
 
-function transcriptPane({recording, transcript, timeline, currentId}) {
+function transcriptPane({
+  recording,
+  transcript,
+  timeline,
+  currentId,
+  mark,
+  online,
+}) {
   const hasTurns = transcript.data?.segments.length > 0;
   const preview = !hasTurns && recording.previewText;
   if (!transcript.data && !preview) {
@@ -39,7 +50,11 @@ function transcriptPane({recording, transcript, timeline, currentId}) {
     };
   }
   const hasText = Boolean(hasTurns || preview);
-  const remark = UNFINISHED[transcript.data?.state] ?? (!hasText && NO_SPEECH);
+  const state = transcript.data?.state;
+  const cutOff = !online && (!state || state === 'working');
+  const remark = cutOff
+    ? OFFLINE
+    : (UNFINISHED[state] ?? (!hasText && NO_SPEECH));
   return {
     before: hasText && <PaneMessage {...MACHINE_MADE} />,
     items: timeline,
@@ -50,6 +65,7 @@ function transcriptPane({recording, transcript, timeline, currentId}) {
         <TurnRow
           turn={entry}
           recording={recording}
+          marked={mark(entry)}
           current={entry.id === currentId}
         />
       ),
@@ -61,7 +77,7 @@ function transcriptPane({recording, transcript, timeline, currentId}) {
           </AppText>
         ) : null}
         {remark && <PaneMessage {...remark} />}
-        {!transcript.data && (
+        {!state && online && (
           <Unanswered query={transcript} label="Loading the transcript…" />
         )}
       </>

@@ -1,15 +1,14 @@
 import {StyleSheet} from 'react-native';
-import {colors, radius, space} from '../../../../constants/theme';
+import {colors, column, radius, space} from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
-  gutter: {paddingHorizontal: space.lg},
-  scrolling: {paddingHorizontal: space.lg, paddingBottom: space.md},
+  gutter: {...column, paddingHorizontal: space.lg},
+  scrolling: {...column, paddingHorizontal: space.lg, paddingBottom: space.md},
   top: {gap: 10, paddingBottom: 10},
   banner: {marginBottom: 10},
   card: {
     flex: 1,
-    marginHorizontal: space.lg,
     marginBottom: space.md,
     backgroundColor: colors.card,
     borderWidth: 1,

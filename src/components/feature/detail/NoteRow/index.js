@@ -1,13 +1,14 @@
 import {formatDuration} from '#contract';
 import {useActionMenu} from '../../../../hooks/useActionMenu';
+import {useDates} from '../../../../hooks/useClock';
 import {useCopy} from '../../../../hooks/useCopy';
 import {useNotes} from '../../../../hooks/useNotes';
 import {usePlayer} from '../../../../hooks/usePlayer';
-import {formatDayAndClock} from '../../../../utils/archive/dates';
 import {Entry} from '../Entry';
 
 /** `heard` is what was being said at a bookmark, shown until it has a note. */
 export function NoteRow({note, heard, recording}) {
+  const {formatDayAndClock} = useDates();
   const {play} = usePlayer(recording);
   const {writeNote, confirmDeleteNote} = useNotes(recording.id);
   const openMenu = useActionMenu();

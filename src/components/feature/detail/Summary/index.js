@@ -1,11 +1,11 @@
 import {View} from 'react-native';
 import {formatNumber} from '#contract';
 import {useAddressBook} from '../../../../hooks/useAddressBook';
+import {useDates} from '../../../../hooks/useClock';
 import {useRename} from '../../../../hooks/useRecordingActions';
 import {useTagActions} from '../../../../hooks/useTagActions';
 import {useTagPicker} from '../../../../hooks/useTagPicker';
 import {useTagsOf} from '../../../../hooks/useTags';
-import {formatDayAndClock} from '../../../../utils/archive/dates';
 import {kindOf} from '../../../../utils/archive/wording';
 import {AppText, Chip, Icon, Touchable} from '../../../common';
 import {styles} from './style';
@@ -30,6 +30,7 @@ function TagStrip({recording}) {
 
 export function Summary({recording, announced}) {
   const {title, remoteE164, startedAt, voicemail} = recording;
+  const {formatDayAndClock} = useDates();
   const rename = useRename(recording);
   const name = useAddressBook().nameFor(remoteE164);
   const number = formatNumber(remoteE164);

@@ -5,10 +5,11 @@ import {useCallerName} from '../../../../hooks/useAddressBook';
 import {usePlayer} from '../../../../hooks/usePlayer';
 import {useTurnMenu} from '../../../../hooks/useTurnMenu';
 import {AppText, Icon} from '../../../common';
+import {MarkedText} from '../../recordings/MarkedText';
 import {Entry} from '../Entry';
 import {styles} from './style';
 
-export const TurnRow = memo(({turn, recording, current}) => {
+export const TurnRow = memo(({turn, recording, marked, current}) => {
   const {play} = usePlayer(recording);
   const showMenu = useTurnMenu(recording);
   const callerName = useCallerName(recording.remoteE164);
@@ -22,7 +23,7 @@ export const TurnRow = memo(({turn, recording, current}) => {
       tone={theirs ? 'highlight' : 'accent'}
       aside={turn.originalText === null ? time : `${time} · Corrected`}
       bookmarked={turn.bookmarked}
-      text={turn.text}
+      text={marked ? <MarkedText {...marked} /> : turn.text}
       onPress={() => play(turn.startSec)}
       menuLabel={`Options for the turn at ${time}`}
       onMenu={() => showMenu(turn)}

@@ -13,7 +13,7 @@ const wordsFor = ownNumber => ({
   },
   waiting: {
     title: 'Waiting…',
-    detail: `From another phone, call your own number now:\n${ownNumber}`,
+    detail: `Call your own number from another phone:\n${ownNumber}`,
   },
   detected: {
     title: 'Forwarding works',

@@ -1,9 +1,9 @@
 import {useCallerName} from '../../../../hooks/useAddressBook';
+import {useDates} from '../../../../hooks/useClock';
 import {useGoTo} from '../../../../hooks/useGoTo';
 import {usePlaceCall} from '../../../../hooks/usePlaceCall';
 import {useRinging} from '../../../../hooks/useRinging';
 import {ROUTES} from '../../../../navigator/config/routeNames';
-import {formatDayAndClock} from '../../../../utils/archive/dates';
 import {describeNotice} from '../../../../utils/noticeWords';
 import {AppText, Banner, Button} from '../../../common';
 
@@ -13,6 +13,7 @@ export function NoticeBanner({notice, onDismiss, onLeave, children}) {
   const caller = useCallerName(remoteE164);
   const {canRing, allow} = useRinging();
   const {placeCall, placing} = usePlaceCall();
+  const {formatDayAndClock} = useDates();
   const goTo = useGoTo();
   const {icon, title, why, remedy} = describeNotice(notice, caller);
 

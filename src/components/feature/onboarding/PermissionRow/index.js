@@ -27,7 +27,7 @@ export function PermissionRow({name, onAnswer}) {
   async function allow() {
     await ask();
     setAnswered(true);
-    onAnswer?.();
+    onAnswer?.(name);
   }
 
   return (

@@ -29,37 +29,39 @@ function Bar({track, floating}) {
       aria-label="Now playing"
       style={[styles.bar, floating ? styles.floating : styles.underTabs]}>
       <Gradient />
-      <PlayButton
-        status={status}
-        iconSize={28}
-        onPlay={() => dispatch(startPlaying(track))}
-        onPause={() => dispatch(playingSet(false))}
-      />
-      <Touchable
-        aria-label={`Open ${title}`}
-        onPress={() => goTo(ROUTES.RecordingDetail, {recordingId: id})}
-        style={styles.middle}>
-        <AppText
-          variant="small"
-          weight="semibold"
-          tone="onAccent"
-          numberOfLines={1}>
-          {title}
+      <View style={styles.controls}>
+        <PlayButton
+          status={status}
+          iconSize={28}
+          onPlay={() => dispatch(startPlaying(track))}
+          onPause={() => dispatch(playingSet(false))}
+        />
+        <Touchable
+          aria-label={`Open ${title}`}
+          onPress={() => goTo(ROUTES.RecordingDetail, {recordingId: id})}
+          style={styles.middle}>
+          <AppText
+            variant="small"
+            weight="semibold"
+            tone="onAccent"
+            numberOfLines={1}>
+            {title}
+          </AppText>
+          <View style={styles.track}>
+            <View style={[styles.played, played]} />
+            <View style={styles.unplayed} />
+          </View>
+        </Touchable>
+        <AppText variant="caption" tone="onAccent" style={styles.time}>
+          {formatDuration(second)}
         </AppText>
-        <View style={styles.track}>
-          <View style={[styles.played, played]} />
-          <View style={styles.unplayed} />
-        </View>
-      </Touchable>
-      <AppText variant="caption" tone="onAccent" style={styles.time}>
-        {formatDuration(second)}
-      </AppText>
-      <IconButton
-        icon="close"
-        label="Close player"
-        tone="onAccent"
-        onPress={() => dispatch(playerClosed())}
-      />
+        <IconButton
+          icon="close"
+          label="Close player"
+          tone="onAccent"
+          onPress={() => dispatch(playerClosed())}
+        />
+      </View>
     </View>
   );
 }
@@ -67,5 +69,11 @@ function Bar({track, floating}) {
 /** Sits on the tab bar, or with `floating` at the foot of a screen that has none. */
 export function MiniPlayer({floating}) {
   const track = useSelector(state => selectPlayer(state).track);
-  return track && <Bar track={track} floating={floating} />;
+  return (
+    track && (
+      <View style={floating && styles.lane}>
+        <Bar track={track} floating={floating} />
+      </View>
+    )
+  );
 }

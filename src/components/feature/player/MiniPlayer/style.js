@@ -1,12 +1,20 @@
 import {StyleSheet} from 'react-native';
-import {colors, radius, sizes, space} from '../../../../constants/theme';
+import {
+  colors,
+  column,
+  radius,
+  sizes,
+  space,
+} from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  bar: {
+  lane: column,
+  bar: {overflow: 'hidden'},
+  controls: {
+    ...column,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.xs,
-    overflow: 'hidden',
   },
   underTabs: {paddingTop: 2, paddingBottom: radius.md},
   floating: {

@@ -22,7 +22,7 @@ function explain({state, released, plan, canRing}) {
   if (state === 'on' && !canRing) {
     return 'Notifications are off, so calls go to voicemail';
   }
-  const fee = ` · ${RATES.recorderCentsPerDay}¢ a day while on`;
+  const fee = `\n${RATES.recorderCentsPerDay}¢ a day while on`;
   return STATES[state].detail + (plan?.kind === 'prepaid' ? fee : '');
 }
 

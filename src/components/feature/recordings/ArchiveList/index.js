@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {formatDay} from '../../../../utils/archive/dates';
+import {useDates} from '../../../../hooks/useClock';
 import {AppText, Button} from '../../../common';
 import {CallerRow} from '../CallerRow';
 import {QueryList} from '../QueryList';
@@ -8,6 +8,7 @@ import {TagShelf} from '../TagShelf';
 import {styles} from './style';
 
 function DayHeading({day, first, selection}) {
+  const {formatDay} = useDates();
   return (
     <View style={styles.day}>
       <AppText heading variant="strong" style={styles.dayName}>

@@ -7,7 +7,15 @@ import {styles} from './style';
 
 const WIDE_ENOUGH = 375;
 
-export function ArchiveSearch({text, setText, filters, setFilters}) {
+export function ArchiveSearch({
+  text,
+  setText,
+  filters,
+  setFilters,
+  query,
+  placeholder,
+  withTags = true,
+}) {
   const {width, fontScale} = useWindowDimensions();
   const openSheet = useSheet();
   const tag = useTags().tags.find(({id}) => id === filters.tagId);
@@ -30,10 +38,12 @@ export function ArchiveSearch({text, setText, filters, setFilters}) {
       <SearchField
         label="Search recordings"
         placeholder={
-          width / fontScale < WIDE_ENOUGH
+          placeholder ??
+          (width / fontScale < WIDE_ENOUGH
             ? 'Search recordings'
-            : 'Search names, numbers, words'
+            : 'Search names, numbers, words')
         }
+        busy={query.isPlaceholderData && query.isFetching}
         value={text}
         onChangeText={setText}
         trailing={
@@ -46,6 +56,7 @@ export function ArchiveSearch({text, setText, filters, setFilters}) {
               openSheet('filters', {
                 title: 'Filters',
                 filters,
+                withTags,
                 onApply: setFilters,
               })
             }

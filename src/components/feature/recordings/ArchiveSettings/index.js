@@ -40,8 +40,9 @@ export function ArchiveSettings() {
     <Section title="Recordings">
       <ToggleRow
         icon="wifi-arrow-down"
-        title="Auto-download audio on Wi-Fi"
-        detail={`Your newest ${AUTO_DOWNLOAD_COUNT} recordings play offline`}
+        title="Auto-download audio"
+        aria-label="Auto-download audio on Wi-Fi"
+        detail={`On Wi-Fi. Your newest ${AUTO_DOWNLOAD_COUNT} recordings then play offline`}
         value={autoDownload}
         onChange={on => dispatch(preferenceSet({autoDownload: on}))}
       />

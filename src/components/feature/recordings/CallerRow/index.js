@@ -1,14 +1,15 @@
 import {View} from 'react-native';
 import {formatNumber} from '#contract';
+import {useDates} from '../../../../hooks/useClock';
 import {useGoTo} from '../../../../hooks/useGoTo';
 import {ROUTES} from '../../../../navigator/config/routeNames';
 import {callerParam} from '../../../../utils/archive/callerGroups';
-import {formatDayAndClock} from '../../../../utils/archive/dates';
 import {countOf} from '../../../../utils/archive/wording';
 import {AppText, Avatar, Card, Icon} from '../../../common';
 import {styles} from './style';
 
 export function CallerRow({group: {name, numbers, count, lastAt}}) {
+  const {formatClockOrDay} = useDates();
   const goTo = useGoTo();
   return (
     <Card
@@ -23,7 +24,7 @@ export function CallerRow({group: {name, numbers, count, lastAt}}) {
         </AppText>
         <AppText variant="caption" tone="muted">
           <AppText tone="highlight">{countOf(count, 'recording')}</AppText>
-          {` · ${formatDayAndClock(lastAt)}`}
+          {` · ${formatClockOrDay(lastAt)}`}
         </AppText>
       </View>
       <Icon name="chevron-right" tone="muted" />

@@ -1,5 +1,6 @@
 import {useGoTo} from '../../../../hooks/useGoTo';
 import {useOnline} from '../../../../hooks/useOnline';
+import {useShort} from '../../../../hooks/useShort';
 import {ROUTES} from '../../../../navigator/config/routeNames';
 import {EmptyState} from '../../../common';
 import {styles} from './style';
@@ -7,6 +8,7 @@ import {styles} from './style';
 export function EmptyArchive({view, onClearSearch}) {
   const goTo = useGoTo();
   const online = useOnline();
+  const short = useShort();
   const states = {
     recent: {
       icon: 'waveform',
@@ -31,6 +33,9 @@ export function EmptyArchive({view, onClearSearch}) {
     },
   };
   return (
-    <EmptyState {...(states[view] ?? states.recent)} style={styles.state} />
+    <EmptyState
+      {...(states[view] ?? states.recent)}
+      style={short ? styles.tight : styles.roomy}
+    />
   );
 }

@@ -2,5 +2,6 @@ import {StyleSheet} from 'react-native';
 import {space} from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  state: {padding: space.lg, gap: space.sm},
+  tight: {padding: space.lg, gap: space.sm},
+  roomy: {paddingTop: 3 * space.xxl},
 });

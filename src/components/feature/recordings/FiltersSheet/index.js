@@ -34,7 +34,7 @@ const DayField = props => (
   />
 );
 
-export function FiltersSheet({title, filters, onApply, close}) {
+export function FiltersSheet({title, filters, withTags, onApply, close}) {
   const {control, handleSubmit, setValue, watch} = useForm({
     defaultValues: filters,
     resolver: zodResolver(filtersForm),
@@ -95,7 +95,7 @@ export function FiltersSheet({title, filters, onApply, close}) {
           choice('kind', kind, label),
         )}
       />
-      {mostUsedTags.length > 0 && (
+      {withTags && mostUsedTags.length > 0 && (
         <Group
           label="Tag"
           choices={mostUsedTags.map(({id, name}) => choice('tagId', id, name))}

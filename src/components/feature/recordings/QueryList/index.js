@@ -1,11 +1,10 @@
 import {useScrollToTop} from '@react-navigation/native';
 import {FlashList} from '@shopify/flash-list';
 import {useRef} from 'react';
-import {RefreshControl, View} from 'react-native';
-import {colors} from '../../../../constants/theme';
+import {View} from 'react-native';
 import {useArchiveRefresh} from '../../../../hooks/useArchiveRefresh';
 import {useOnline} from '../../../../hooks/useOnline';
-import {AppText, Button, Spinner} from '../../../common';
+import {AppText, Button, PullToRefresh, Spinner} from '../../../common';
 import {Unanswered} from '../Unanswered';
 import {styles} from './style';
 
@@ -66,13 +65,7 @@ export function QueryList({
       onEndReached={query.hasNextPage ? loadMore : undefined}
       onEndReachedThreshold={2}
       refreshControl={
-        <RefreshControl
-          refreshing={refreshing}
-          onRefresh={refresh}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.card}
-        />
+        <PullToRefresh refreshing={refreshing} onRefresh={refresh} />
       }
       ListHeaderComponent={<View style={styles.header}>{header}</View>}
       ListEmptyComponent={

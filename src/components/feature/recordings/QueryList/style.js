@@ -1,8 +1,8 @@
 import {StyleSheet} from 'react-native';
-import {space} from '../../../../constants/theme';
+import {column, space} from '../../../../constants/theme';
 
 export const styles = StyleSheet.create({
-  content: {paddingHorizontal: space.lg, paddingBottom: space.lg},
+  content: {...column, paddingHorizontal: space.lg, paddingBottom: space.lg},
   header: {gap: 10},
   more: {paddingVertical: space.lg},
 });

@@ -1,7 +1,6 @@
 import {firstCharacters, formatDuration} from '#contract';
-import {markedRuns} from '../../../../utils/archive/wording';
 import {AppText} from '../../../common';
-import {styles} from './style';
+import {MarkedText} from '../MarkedText';
 
 const PREVIEW_CHARACTERS = 120;
 const SOURCES = {title: 'Title', note: 'Note'};
@@ -19,19 +18,7 @@ function Hit({hit}) {
           {`${place.join(' ')}  `}
         </AppText>
       )}
-      {markedRuns(hit).map(({start, text, marked}) =>
-        marked ? (
-          <AppText
-            key={start}
-            tone="onAccent"
-            weight="semibold"
-            style={styles.mark}>
-            {text}
-          </AppText>
-        ) : (
-          text
-        ),
-      )}
+      <MarkedText {...hit} />
     </AppText>
   );
 }

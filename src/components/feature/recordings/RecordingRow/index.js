@@ -3,12 +3,12 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {formatDuration, formatNumber} from '#contract';
 import {useAddressBook} from '../../../../hooks/useAddressBook';
+import {useDates} from '../../../../hooks/useClock';
 import {useGoTo} from '../../../../hooks/useGoTo';
 import {usePlayer, usePlayStatus} from '../../../../hooks/usePlayer';
 import {useTagsOf} from '../../../../hooks/useTags';
 import {ROUTES} from '../../../../navigator/config/routeNames';
 import {selectDownloaded} from '../../../../stores/slices/downloads';
-import {formatClock, formatDayAndClock} from '../../../../utils/archive/dates';
 import {kindOf} from '../../../../utils/archive/wording';
 import {AppText, Avatar, Card, Chip, Icon, Touchable} from '../../../common';
 import {Excerpt} from './Excerpt';
@@ -30,6 +30,7 @@ const TickBox = ({ticked}) =>
 
 function Headline({recording, dated, tickBox}) {
   const {id, title, state, remoteE164, startedAt, durationSec} = recording;
+  const {formatClock, formatDayAndClock} = useDates();
   const name = useAddressBook().nameFor(remoteE164);
   const downloaded = useSelector(store => selectDownloaded(store, id));
   const facts = [

@@ -22,7 +22,6 @@ export const styles = StyleSheet.create({
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
   facts: {flexDirection: 'row', alignItems: 'center', gap: space.xs},
   shrinking: {flexShrink: 1},
-  mark: {backgroundColor: colors.highlight, borderRadius: 3},
   tags: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   button: {position: 'absolute', top: 10, right: 7},
   unreachable: {opacity: 0.4},

@@ -26,18 +26,20 @@ export function DevicesSheet({title}) {
       {!devices && !isLoading && <ErrorState error={error} onRetry={refetch} />}
       {devices && (
         <Section>
-          {devices.map(({id, name, current, lastSeenAt}) => (
-            <Row
-              key={id}
-              icon={current ? 'check-circle-outline' : 'devices'}
-              title={name}
-              detail={
-                current
-                  ? 'This device'
-                  : `Last used: ${formatDayAndClock(lastSeenAt)}`
-              }
-            />
-          ))}
+          {[...devices]
+            .sort((a, b) => b.current - a.current)
+            .map(({id, name, current, signedInAt, lastSeenAt}) => (
+              <Row
+                key={id}
+                icon={current ? 'check-circle-outline' : 'devices'}
+                title={name}
+                detail={
+                  current
+                    ? 'This device'
+                    : `Last used: ${formatDayAndClock(lastSeenAt)}\nSigned in: ${formatDayAndClock(signedInAt)}`
+                }
+              />
+            ))}
         </Section>
       )}
       <InlineError message={removal.error?.message} />

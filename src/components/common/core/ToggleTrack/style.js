@@ -1,14 +1,9 @@
 import {StyleSheet} from 'react-native';
-import {colors, radius, sizes} from '../../../../constants/theme';
+import {colors, radius} from '../../../../constants/theme';
 
 export const TRAVEL = 20;
 
 export const styles = StyleSheet.create({
-  target: {
-    minHeight: sizes.target,
-    justifyContent: 'center',
-    borderRadius: radius.pill,
-  },
   track: {
     width: 32 + TRAVEL,
     padding: 2,

@@ -1,6 +1,5 @@
 import {useEffect, useState} from 'react';
 import {Animated, Platform, View} from 'react-native';
-import {Touchable} from '../Touchable';
 import {styles, TRAVEL} from './style';
 
 /** The drawing alone, for a larger control that is itself the switch. */
@@ -28,19 +27,5 @@ export function ToggleTrack({value, undecided}) {
         ]}
       />
     </View>
-  );
-}
-
-export function Toggle({label, value, onChange, disabled, style}) {
-  return (
-    <Touchable
-      role="switch"
-      aria-label={label}
-      aria-checked={Boolean(value)}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-      style={[styles.target, style]}>
-      <ToggleTrack value={value} />
-    </Touchable>
   );
 }
