@@ -56,6 +56,10 @@ export function linkAudio({audio, connection, callId, onReconnecting, onLost}) {
       return onLost();
     }
     timer = setTimeout(look, LOOK_EVERY_MS);
+    if (packets > 0 && quietMs === LOOK_EVERY_MS) {
+      // A socket that died with the audio is then found out by the time it is needed.
+      connection.check();
+    }
     if (quietMs >= renewAtMs && !isRenewing) {
       isRenewing = true;
       // Whatever fails here shows as more quiet, and is tried again.
@@ -74,9 +78,9 @@ export function linkAudio({audio, connection, callId, onReconnecting, onLost}) {
       }
     },
 
-    /** An answer that was on its way went down with the old socket. */
+    /** A connection that was still being made went down with the old socket. */
     noteNewSocket() {
-      if (!isAnswered) {
+      if (packets === 0) {
         renewAtMs = 0;
       }
     },
