@@ -109,9 +109,6 @@ export function drivePlayer({store}) {
 
   const follow = oneAtATime(async () => {
     try {
-      if (wanted().playing && selectOnCall(store.getState())) {
-        store.dispatch(playingSet(false));
-      }
       if (needsLoading(wanted())) {
         await load(wanted().track);
       }
@@ -122,7 +119,17 @@ export function drivePlayer({store}) {
     }
   });
 
+  // Even a moment of playing would take the microphone from a call on iOS.
+  function followUnlessOnCall() {
+    if (wanted().playing && selectOnCall(store.getState())) {
+      store.dispatch(playingSet(false));
+    } else {
+      follow();
+    }
+  }
+
   const handlers = {
+    [Event.RemotePlay]: () => store.dispatch(playingSet(true)),
     [Event.PlaybackState]({state}) {
       const waiting = state === State.Loading || state === State.Buffering;
       store.dispatch(bufferingSet(waiting));
@@ -160,7 +167,7 @@ export function drivePlayer({store}) {
       }
     }),
   );
-  const unsubscribe = store.subscribe(follow);
+  const unsubscribe = store.subscribe(followUnlessOnCall);
   return () => {
     unsubscribe();
     subscriptions.forEach(subscription => subscription.remove());

@@ -1,9 +1,8 @@
 import TrackPlayer, {Event} from 'react-native-track-player';
 
-/** Obeys the lock screen, the notification and headset buttons. */
+/** Obeys the lock screen, the notification and headset buttons. Play is left to `drivePlayer`. */
 export async function playbackService() {
   const handlers = {
-    [Event.RemotePlay]: () => TrackPlayer.play(),
     [Event.RemotePause]: () => TrackPlayer.pause(),
     [Event.RemoteStop]: () => TrackPlayer.pause(),
     [Event.RemoteSeek]: ({position}) => TrackPlayer.seekTo(position),

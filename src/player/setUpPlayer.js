@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import TrackPlayer, {
   AndroidAudioContentType,
   AppKilledPlaybackBehavior,
@@ -9,7 +10,9 @@ import {SKIP_SEC} from '../stores/slices/player';
 /** Android allows this only in the foreground, so it waits for the first play. */
 export async function setUpPlayer() {
   await TrackPlayer.setupPlayer({
-    autoHandleInterruptions: true,
+    // On iOS this plays even a paused recording whenever an interruption ends,
+    // and CallKeep announces such an end at the start of every call.
+    autoHandleInterruptions: Platform.OS === 'android',
     iosCategoryMode: IOSCategoryMode.SpokenAudio,
     androidAudioContentType: AndroidAudioContentType.Speech,
   }).catch(error => {

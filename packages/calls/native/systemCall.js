@@ -89,7 +89,7 @@ export function mirrorInSystem(calls) {
     }
   });
   on('endCall', endedBySystem);
-  on('createIncomingConnectionFailed', endedBySystem);
+  telephony.refusedEvents.forEach(event => on(event, endedBySystem));
   on('didPerformSetMutedCallAction', details => mute(details.muted));
   on('didToggleHoldCallAction', details => hold(details.hold));
   on('didPerformDTMFAction', ({digits}) =>
@@ -98,6 +98,18 @@ export function mirrorInSystem(calls) {
   CallKeep.addEventListener(
     'didResetProvider',
     () => system && endedBySystem(),
+  );
+
+  // The system takes a moment to create a call, and drops the orders that come before.
+  function catchUp({callUUID}) {
+    if (callUUID !== system?.call.id) {
+      CallKeep.reportEndCallWithUUID(callUUID, REMOTE_ENDED);
+    } else if (system.call.phase === 'active') {
+      telephony.reportConnected(system.call);
+    }
+  }
+  telephony.createdEvents.forEach(event =>
+    CallKeep.addEventListener(event, catchUp),
   );
 
   // Only a change counts: `held` lags behind the system while the server confirms it.

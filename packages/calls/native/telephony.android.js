@@ -11,6 +11,8 @@ async function privateRoute() {
 export const telephony = {
   available: true,
   ringback: '_DTMF_',
+  createdEvents: ['didReceiveStartCallAction', 'showIncomingCallUi'],
+  refusedEvents: ['createIncomingConnectionFailed'],
 
   // A managed account would have to be switched on by hand, and would then be
   // offered for every call that the user dials, forwarding codes included.

@@ -11,6 +11,9 @@ export const telephony = {
   // The simulator has no call screen, and ends every call that it is told of.
   available: !MainBundlePath.includes('/CoreSimulator/'),
   ringback: '_BUNDLE_',
+  createdEvents: ['didReceiveStartCallAction', 'didDisplayIncomingCall'],
+  // A call that a Focus keeps from ringing can still be answered in the app.
+  refusedEvents: [],
 
   setUp() {
     CallKeep.setup({

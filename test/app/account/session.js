@@ -15,6 +15,7 @@ import {
   onIos,
   phone,
   server,
+  signInPhone,
   startInBackground,
   tap,
   whenStored,
@@ -143,6 +144,13 @@ test('an address verified in Settings signs the user in again after a 401', asyn
   await screen.findByText('Your recorder line');
 });
 
+test('a keystore that has lost its key leads back to sign-in', async () => {
+  await signInPhone();
+  phone.keychain.broken = true;
+  await launchApp();
+  await screen.findByText('Get started');
+});
+
 test('a 401 from any request ends the session', async () => {
   const {store} = await startInBackground({
     // No socket, so only HTTP can bring the news.
@@ -193,5 +201,7 @@ test('deleting the account says what is kept, and offers to stop forwarding', as
   fireEvent.press(screen.getByLabelText('Delete account'));
   await screen.findByText('Get started');
   const rows = server.db.selectFrom('users').select('id');
-  expect(await rows.where('id', '=', user.id).execute()).toHaveLength(0);
+  await eventually(
+    async () => !(await rows.where('id', '=', user.id).executeTakeFirst()),
+  );
 });

@@ -1,9 +1,11 @@
 import {screen} from '@testing-library/react-native';
+import {selectCall} from '../../../src/stores/slices/call';
 import {eventually} from '../../support/eventually';
 import {
   launchApp,
   onIos,
   phone,
+  reopenScreen,
   server,
   signInPhone,
   startInBackground,
@@ -62,7 +64,40 @@ describe('an incoming call', () => {
     unheard.far.end();
   });
 
+  test(`that the system will not ring for ${onIos ? 'can be answered in the app' : 'goes to voicemail'}`, async () => {
+    const account = await signInPhone();
+    const {store, callService} = await startInBackground();
+    phone.callScreen.refusesToRing = true;
+    const leg = callIn(account);
+    await until(() => callKeep.displayIncomingCall.mock.calls.length, 1);
+    if (onIos) {
+      await callService.answer();
+      await until(() => selectCall(store.getState()), {recording: 'on'});
+    } else {
+      await reachedVoicemail();
+    }
+    leg.far.end();
+  });
+
   if (!onIos) {
+    test('opens from its notification, and outlives Back and a new screen', async () => {
+      const account = await signInPhone();
+      await startInBackground();
+      const leg = callIn(account);
+      await systemShows({notification: {status: 'RINGING'}});
+      phone.system.launchUrl = 'saidso://call';
+      await reopenScreen();
+      await tap('Answer');
+      await screen.findByText('Recording');
+
+      phone.system.pressBack();
+      await screen.findByLabelText(/^Return to the call/);
+      phone.system.launchUrl = null;
+      await reopenScreen();
+      await tap('Hang up');
+      await until(() => leg.state, 'ended');
+    });
+
     test('is awaited by the foreground service while the line may be on', async () => {
       const account = await signInPhone();
       await startInBackground();

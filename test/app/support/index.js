@@ -39,15 +39,25 @@ export async function startInBackground(services) {
   const callService = createPhoneCallService();
   const callListeners = listen.mock.results.map(({value}) => value);
   listen.mockRestore();
-  running = {...createApp({callService, ...services}), callListeners};
+  running = {
+    ...createApp({callService, ...services}),
+    callService,
+    callListeners,
+  };
   await running.ready;
   return running;
+}
+
+/** Gives the running app a new screen, as Android does for a process that it kept. */
+export async function reopenScreen() {
+  await running.view?.unmountAsync();
+  running.view = render(<running.App />);
 }
 
 /** A cold start. `services` replace or add to those that the phone's entry plugs in. */
 export async function launchApp(services) {
   const app = await startInBackground(services);
-  app.view = render(<app.App />);
+  await reopenScreen();
   return app;
 }
 

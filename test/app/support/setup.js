@@ -17,6 +17,10 @@ configure({asyncUtilTimeout: 30000});
 // react-native-webrtc logs each of its steps.
 jest.spyOn(console, 'log').mockImplementation(() => {});
 
+// On a phone, each of these covers the screen of a debug build.
+const complaints = ['warn', 'error'].map(level => jest.spyOn(console, level));
+afterEach(() => expect(complaints.flatMap(({mock}) => mock.calls)).toEqual([]));
+
 beforeEach(async () => {
   // A real server answers when it will, so updates cannot be wrapped in act().
   global.IS_REACT_ACT_ENVIRONMENT = false;

@@ -1,4 +1,11 @@
-import {crash, nativeError, nativeModule, onIos, phoneState} from './bridge';
+import {
+  crash,
+  nativeError,
+  nativeHalfOf,
+  nativeModule,
+  onIos,
+  phoneState,
+} from './bridge';
 import {permissions} from './permissions';
 
 /** Set `savesFail` for an address book that takes no changes. */
@@ -56,46 +63,46 @@ const reading =
 const writing = write => async fields =>
   permissions.has('contacts') ? write(fields) : refuse();
 
-contacts.native = nativeModule('RCTContacts', {
-  getAllWithoutPhotos: reading(() => contacts.cards),
-  getContactById: reading(id => find(id) ?? null),
-  getContactsMatchingString: reading(
-    text =>
-      contacts.cards.filter(card =>
-        `${card.givenName} ${card.familyName} ${card.company}`
-          .toLowerCase()
-          .includes(text.toLowerCase()),
-      ),
-    () => [],
-  ),
+// iOS answers with the card whether or not it was saved.
+function save(card, write) {
+  if (!contacts.savesFail) {
+    write();
+  } else if (!onIos) {
+    throw nativeError('EUNSPECIFIED', 'OperationApplicationException');
+  }
+  return card;
+}
 
-  addContact: writing(fields => {
-    const card = cardOf(fields);
-    if (!contacts.savesFail) {
-      contacts.cards.push(card);
-    } else if (!onIos) {
-      throw nativeError('EUNSPECIFIED', 'OperationApplicationException');
-    }
-    // iOS answers with the card whether or not it was saved.
-    return card;
-  }),
+contacts.native = nativeModule(
+  'RCTContacts',
+  nativeHalfOf('react-native-contacts'),
+  {
+    getAllWithoutPhotos: reading(() => contacts.cards),
+    getContactsMatchingString: reading(
+      text =>
+        contacts.cards.filter(card =>
+          `${card.givenName} ${card.familyName} ${card.company}`
+            .toLowerCase()
+            .includes(text.toLowerCase()),
+        ),
+      () => [],
+    ),
 
-  updateContact: writing(fields => {
-    const card = find(fields.recordID);
-    if (!onIos && !fields.rawContactId) {
-      throw nativeError('EUNSPECIFIED', 'Invalid recordId or rawContactId');
-    }
-    if (!card || contacts.savesFail) {
-      throw nativeError('Error', 'The contact could not be saved.');
-    }
-    return Object.assign(card, cardOf({...card, ...fields}));
-  }),
+    addContact: writing(fields => {
+      const card = cardOf(fields);
+      return save(card, () => contacts.cards.push(card));
+    }),
 
-  deleteContact: writing(({recordID}) => {
-    contacts.cards = contacts.cards.filter(card => card !== find(recordID));
-    return recordID;
-  }),
+    updateContact: writing(fields => {
+      const card = find(fields.recordID);
+      if (!onIos && !fields.rawContactId) {
+        throw nativeError('EUNSPECIFIED', 'Invalid recordId or rawContactId');
+      }
+      const changed = cardOf({...card, ...fields});
+      return save(changed, () => Object.assign(card, changed));
+    }),
 
-  // Settles only when the user closes the card.
-  viewExistingContact: writing(() => new Promise(() => {})),
-});
+    // Settles only when the user closes the card.
+    viewExistingContact: writing(() => new Promise(() => {})),
+  },
+);

@@ -74,15 +74,13 @@ async function download({jobId, fromUrl, toFile}) {
   return result;
 }
 
-files.native = nativeModule('RNFSManager', {
+files.native = nativeModule('RNFSManager', 'node_modules/react-native-fs', {
   RNFSDocumentDirectoryPath: DOCUMENTS,
   RNFSCachesDirectoryPath: CACHES,
-  RNFSMainBundlePath: onIos ? '/var/containers/Saidso.app' : undefined,
+  ...(onIos && {RNFSMainBundlePath: '/var/containers/Saidso.app'}),
   RNFSFileTypeRegular: 0,
   RNFSFileTypeDirectory: 1,
   exists: async path => exists(path),
-  stat: async path => describe(existing(path)),
-  readFile: async path => files.contents.get(existing(path)).toString('base64'),
   writeFile: async (path, base64) => write(path, Buffer.from(base64, 'base64')),
   copyFile: async (from, to) => copy(from, to),
   downloadFile: download,
@@ -99,11 +97,6 @@ files.native = nativeModule('RNFSManager', {
     return allPaths()
       .filter(path => dirname(path) === folder)
       .map(describe);
-  },
-
-  async moveFile(from, to) {
-    copy(from, to);
-    files.contents.delete(from);
   },
 
   async unlink(target) {

@@ -1,5 +1,12 @@
 import NodeWebSocket from 'ws';
-import {crash, nativeModule, onIos, phoneState, sendEvent} from './bridge';
+import {
+  crash,
+  nativeHalfOf,
+  nativeModule,
+  onIos,
+  phoneState,
+  sendEvent,
+} from './bridge';
 
 /** `sent` holds every request and socket message that left the phone, as text. */
 export const network = phoneState(() => ({type: 'wifi', sent: []}));
@@ -26,10 +33,14 @@ network.switchTo = type => {
   sendEvent('netInfo.networkStatusDidChange', connection());
 };
 
-network.native = nativeModule('RNCNetInfo', {
-  configure() {},
-  getCurrentState: async () => connection(),
-});
+network.native = nativeModule(
+  'RNCNetInfo',
+  nativeHalfOf('@react-native-community/netinfo'),
+  {
+    configure() {},
+    getCurrentState: async () => connection(),
+  },
+);
 
 global.fetch = async (...what) => {
   const request = new Request(...what);

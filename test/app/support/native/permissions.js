@@ -1,4 +1,4 @@
-import {nativeModule, onIos, phoneState} from './bridge';
+import {nativeHalfOf, nativeModule, onIos, phoneState} from './bridge';
 
 const NAMES = {
   'ios.permission.MICROPHONE': 'microphone',
@@ -47,18 +47,22 @@ function check(name) {
 const forAll = look => async ids =>
   Object.fromEntries(ids.map(id => [id, look(NAMES[id])]));
 
-permissions.native = nativeModule('RNPermissions', {
-  check: async id => check(NAMES[id]),
-  request: async id => permissions.ask(NAMES[id]),
-  checkMultiple: forAll(check),
-  requestMultiple: forAll(permissions.ask),
-  checkNotifications: async () => ({
-    status: check('notifications'),
-    settings: {},
-  }),
-  requestNotifications: async () => ({
-    status: permissions.ask('notifications'),
-    settings: {},
-  }),
-  openSettings: async () => {},
-});
+permissions.native = nativeModule(
+  'RNPermissions',
+  nativeHalfOf('react-native-permissions'),
+  {
+    check: async id => check(NAMES[id]),
+    request: async id => permissions.ask(NAMES[id]),
+    checkMultiple: forAll(check),
+    requestMultiple: forAll(permissions.ask),
+    checkNotifications: async () => ({
+      status: check('notifications'),
+      settings: {},
+    }),
+    requestNotifications: async () => ({
+      status: permissions.ask('notifications'),
+      settings: {},
+    }),
+    openSettings: async () => {},
+  },
+);

@@ -1,6 +1,7 @@
 import {AppState} from 'react-native';
 import {
   nativeError,
+  nativeHalfOf,
   nativeModule,
   onIos,
   phoneState,
@@ -23,11 +24,13 @@ export const player = phoneState(() => ({
   playWhenReady: false,
   position: 0,
   rate: 1,
+  timesStarted: 0,
 }));
 player.send = sendEvent;
 
 // The player belongs to the process, which all launches in one test file share.
 let isSetUp = false;
+let resumesByItself = false;
 
 function enter(state) {
   player.state = state;
@@ -37,6 +40,7 @@ function enter(state) {
 function setPlayWhenReady(playWhenReady) {
   if (playWhenReady !== player.playWhenReady) {
     player.playWhenReady = playWhenReady;
+    player.timesStarted += Number(playWhenReady);
     sendEvent('playback-play-when-ready-changed', {playWhenReady});
   }
   if (player.track) {
@@ -48,13 +52,6 @@ const COMMANDS = {
   updateOptions() {},
   play: () => setPlayWhenReady(true),
   pause: () => setPlayWhenReady(false),
-  getPlaybackState: () => ({state: player.state}),
-  getActiveTrack: () => player.track,
-  getProgress: () => ({
-    position: player.position,
-    duration: player.track?.duration ?? 0,
-    buffered: 0,
-  }),
   seekTo(position) {
     player.position = position;
   },
@@ -88,25 +85,34 @@ const afterSetUp = command => async argument => {
 
 player.endProcess = () => (isSetUp = false);
 
-player.native = nativeModule('TrackPlayerModule', {
-  ...Object.fromEntries([
-    ...CAPABILITIES.map((name, index) => [`CAPABILITY_${name}`, index]),
-    ...Object.entries(COMMANDS).map(([name, run]) => [name, afterSetUp(run)]),
-  ]),
+/** iOS does not ask whether anything was playing when the interruption began. */
+player.endInterruption = () =>
+  isSetUp && resumesByItself && setPlayWhenReady(true);
 
-  async setupPlayer() {
-    if (isSetUp) {
-      throw nativeError(
-        'player_already_initialized',
-        'The player has already been initialized via setupPlayer.',
-      );
-    }
-    if (!onIos && AppState.currentState !== 'active') {
-      throw nativeError(
-        'android_cannot_setup_player_in_background',
-        'On Android the app must be in the foreground when setting up the player.',
-      );
-    }
-    isSetUp = true;
+player.native = nativeModule(
+  'TrackPlayerModule',
+  nativeHalfOf('react-native-track-player'),
+  {
+    ...Object.fromEntries([
+      ...CAPABILITIES.map((name, index) => [`CAPABILITY_${name}`, index]),
+      ...Object.entries(COMMANDS).map(([name, run]) => [name, afterSetUp(run)]),
+    ]),
+
+    async setupPlayer({autoHandleInterruptions}) {
+      if (isSetUp) {
+        throw nativeError(
+          'player_already_initialized',
+          'The player has already been initialized via setupPlayer.',
+        );
+      }
+      if (!onIos && AppState.currentState !== 'active') {
+        throw nativeError(
+          'android_cannot_setup_player_in_background',
+          'On Android the app must be in the foreground when setting up the player.',
+        );
+      }
+      isSetUp = true;
+      resumesByItself = onIos && autoHandleInterruptions;
+    },
   },
-});
+);

@@ -1,5 +1,11 @@
 import {basename} from 'node:path';
-import {nativeError, nativeModule, onIos, phoneState} from './bridge';
+import {
+  nativeError,
+  nativeHalfOf,
+  nativeModule,
+  onIos,
+  phoneState,
+} from './bridge';
 import {files} from './files';
 
 /** `offered` lists each `{name, type, bytes}` in the sheet. Set `dismissed` to close it unused. */
@@ -14,7 +20,7 @@ function attachment(url, type) {
   return {name: basename(path), type, bytes: files.contents.get(path)};
 }
 
-share.native = nativeModule('RNShare', {
+share.native = nativeModule('RNShare', nativeHalfOf('react-native-share'), {
   getConstants: () => ({}),
   isBase64File: async url => url.startsWith('data:'),
   async open({url, urls = [url], type}) {

@@ -1,6 +1,12 @@
 import {EventEmitter} from 'node:events';
 import {AppState, Linking, NativeModules} from 'react-native';
-import {nativeModule, onIos, phoneState, sendEvent} from './bridge';
+import {
+  nativeHalfOf,
+  nativeModule,
+  onIos,
+  phoneState,
+  sendEvent,
+} from './bridge';
 
 const SCREEN = {width: 390, height: 844, scale: 3, fontScale: 1};
 
@@ -51,13 +57,17 @@ NativeModules.DeviceInfo.getConstants = () => ({
   Dimensions: {window: SCREEN, screen: SCREEN},
 });
 
-nativeModule('RNCConfigModule', {
+nativeModule('RNCConfigModule', nativeHalfOf('react-native-config'), {
   getConfig: () => ({config: {SAIDSO_SERVER_URL: global.testServer.url}}),
 });
 
-nativeModule('RNCClipboard', {
-  getString: async () => system.clipboard,
-  setString(text) {
-    system.clipboard = text;
+nativeModule(
+  'RNCClipboard',
+  nativeHalfOf('@react-native-clipboard/clipboard'),
+  {
+    getString: async () => system.clipboard,
+    setString(text) {
+      system.clipboard = text;
+    },
   },
-});
+);
