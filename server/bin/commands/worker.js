@@ -6,10 +6,11 @@ import {createLog} from '../../src/log.js';
 import {startTranscriptionWorker} from '../../src/recordings/index.js';
 import {openAdapter} from '../adapters.js';
 import {openDatabaseOf} from '../dataFolder.js';
-import {stopSignal} from '../signals.js';
+import {stopSignal, surviveRejections} from '../signals.js';
 
 export async function work(settings) {
   const log = createLog(settings.logLevel);
+  surviveRejections(log);
   const stopped = stopSignal();
   const storage = await openAdapter('storage', settings, log);
   const speech = await openAdapter('speech', settings, log);

@@ -1,3 +1,4 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 
 const RETRYING = {retryLimit: 100000, retryDelay: 15};
@@ -17,8 +18,14 @@ async function executeSql(pool, text, values) {
 
 /** Work that must survive a restart, shared among all nodes and workers. */
 export async function startJobs({pool, log}) {
+  const underWay = new Set();
+  function track(task) {
+    underWay.add(task);
+    return task.finally(() => underWay.delete(task));
+  }
+
   const boss = new PgBoss({
-    db: {executeSql: (text, values) => executeSql(pool, text, values)},
+    db: {executeSql: (text, values) => track(executeSql(pool, text, values))},
   });
   boss.on('error', error => log.warn({err: error}, 'The job queue failed'));
   await boss.start();
@@ -32,7 +39,7 @@ export async function startJobs({pool, log}) {
   async function work(name, handle) {
     const id = await boss.work(name, async ([job]) => {
       try {
-        await handle(job.data);
+        await track(handle(job.data));
       } catch (error) {
         log.error({err: error, job: name}, 'A job failed');
         throw error;
@@ -68,6 +75,14 @@ export async function startJobs({pool, log}) {
       await boss.schedule(name, cron);
     },
 
-    close: () => boss.stop({timeout: 5000}),
+    // pg-boss's own stop waits neither for a job that it is still fetching
+    // nor for the query that records a job's outcome.
+    async close() {
+      await boss.stop({timeout: 5000});
+      while (underWay.size > 0) {
+        await Promise.allSettled(underWay);
+        await nextTurn();
+      }
+    },
   };
 }

@@ -92,15 +92,16 @@ export function createTranscriptionQueue(context) {
     if (speech.status().state !== 'ready' || stop.signal.aborted) {
       await Promise.all(stoppers.splice(0).map(stopWorking => stopWorking()));
     } else if (stoppers.length === 0) {
+      // First, since a job that is already running would be queued a second time.
+      await enqueueAllWaiting().catch(err =>
+        log.warn({err}, 'Could not queue waiting transcripts'),
+      );
       stoppers = await Promise.all([OPENINGS, REMAINDERS].map(workOn));
-      await enqueueAllWaiting();
     }
   }
 
   function followSpeech() {
-    following = following
-      .then(workWhileReady)
-      .catch(err => log.warn({err}, 'Could not queue waiting transcripts'));
+    following = following.then(workWhileReady);
   }
 
   return {
