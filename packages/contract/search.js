@@ -52,13 +52,14 @@ function digitsOf(query) {
  * @returns {{terms: {words: string[], prefix: boolean}[], digits: ?string}}
  */
 export function parseQuery(query) {
-  const terms = [...query.matchAll(QUOTED_OR_BARE)]
+  const typed = [...query.matchAll(QUOTED_OR_BARE)]
     .map(([whole, quoted, closingQuote]) => ({
       words: wordsOf(quoted ?? whole),
       prefix: !closingQuote,
     }))
     .filter(({words}) => words.length > 0);
-  return {terms, digits: digitsOf(query)};
+  const distinct = new Map(typed.map(term => [JSON.stringify(term), term]));
+  return {terms: [...distinct.values()], digits: digitsOf(query)};
 }
 
 /** Where a term stands among located words, as `[first, last]` indexes. */

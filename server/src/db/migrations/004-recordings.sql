@@ -27,7 +27,8 @@ create table recordings (
 );
 
 create index recordings_by_user on recordings (user_id);
-create index recordings_by_time on recordings (user_id, started_at, id) include (direction, size_bytes)
+create index recordings_by_time on recordings (user_id, started_at, id)
+  include (direction, remote_e164, size_bytes)
   where state in ('processing', 'ready', 'failed');
 create index recordings_by_caller on recordings (user_id, remote_e164, started_at, id)
   where state in ('processing', 'ready', 'failed');
@@ -104,7 +105,8 @@ create table search_entries (
   keys tsvector not null
 );
 
-alter table search_entries alter keys set storage external;
+-- Gathering statistics of the keys takes seconds, and no plan depends on them.
+alter table search_entries alter keys set storage external, alter keys set statistics 0;
 create index search_entries_by_key on search_entries using gin (keys) with (fastupdate = off);
 
 -- The planner takes reading `keys` for free, and would pass over the index.

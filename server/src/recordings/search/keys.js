@@ -1,7 +1,7 @@
-// A recording is indexed by its words, its pairs of neighbouring words and the
-// endings of its number. Each key starts with a shelf, which stands for one
-// account and month. A search reads shelves from the newest until its page is
-// full, so neither a common word nor another account's archive slows it.
+// A recording is indexed by its words, their initials, its pairs of neighbouring
+// words and the endings of its number. Each key starts with a shelf, which stands
+// for one account and month. A search reads shelves from the newest until its page
+// is full, so neither a common word nor another account's archive slows it.
 import {wordsOf} from '#contract';
 
 // PostgreSQL's limit for one tsvector is a megabyte.
@@ -14,6 +14,7 @@ export const needleOf = ({words, prefix}) =>
   ` ${words.join(' ')}${prefix ? '' : ' '}`;
 
 const monthOf = date => date.getUTCFullYear() * 12 + date.getUTCMonth();
+const startOf = month => new Date(Date.UTC(Math.floor(month / 12), month % 12));
 
 // Accounts may share a shelf by chance: ownership is checked on the recording.
 const shelfIn = (userId, month) => userId.slice(0, 4) + month.toString(36);
@@ -21,12 +22,20 @@ const shelfIn = (userId, month) => userId.slice(0, 4) + month.toString(36);
 export const shelfOf = ({userId, startedAt}) =>
   shelfIn(userId, monthOf(startedAt));
 
+/** Newest first, each with the times that it holds. */
 export const shelvesBetween = (userId, {newest, oldest}) =>
-  Array.from({length: monthOf(newest) - monthOf(oldest) + 1}, (_, back) =>
-    shelfIn(userId, monthOf(newest) - back),
-  );
+  Array.from({length: monthOf(newest) - monthOf(oldest) + 1}, (_, back) => {
+    const month = monthOf(newest) - back;
+    return {
+      shelf: shelfIn(userId, month),
+      from: startOf(month),
+      before: startOf(month + 1),
+    };
+  });
 
 const wordKey = word => `w${word}`;
+// As a prefix, one letter would stand for thousands of keys.
+const initialKey = ([initial]) => `i${initial}`;
 const numberKey = digits => `n${digits}`;
 
 // The next word's initial rules out most false starts of a longer phrase.
@@ -42,6 +51,7 @@ export function keysOf(recording, columns) {
   const digits = recording.remoteE164?.slice(1) ?? '';
   const keys = new Set([
     ...[...digits].map((_, from) => numberKey(digits.slice(from))),
+    ...passages.flat().map(initialKey),
     ...passages.flat().map(wordKey),
     ...passages.flatMap(pairKeys),
   ]);
@@ -56,6 +66,9 @@ export function keysOf(recording, columns) {
 export function queryOn(shelf, {terms, digits}) {
   const quoted = key => `'${shelf}${key}'`;
   const inText = terms.map(({words, prefix}) => {
+    if (prefix && [...words.join('')].length === 1) {
+      return quoted(initialKey(words[0]));
+    }
     if (words.length === 1) {
       return quoted(wordKey(words[0])) + (prefix ? ':*' : '');
     }

@@ -92,12 +92,37 @@ async function confirm(db, search, candidates) {
 const queriesOn = (shelves, search) =>
   sql`${shelves.map(shelf => queryOn(shelf, search))}::text[]::tsquery[]`;
 
-export const findOnShelves = (db, search, shelves) =>
-  confirm(
-    db,
+/** Who passes each of the filters that have an index of their own, read from that index alone. */
+function passersOf(db, {userId, filters: {tagId, callers, voicemail}}) {
+  const passing = filters =>
+    filtered(db, {userId, filters}).select(['id', 'startedAt']);
+  return [
+    tagId &&
+      db
+        .selectFrom('recordingTags')
+        .select(['recordingId', 'startedAt'])
+        .where(({and}) => and({userId, tagId})),
+    callers && passing({callers}),
+    voicemail && passing({voicemail}),
+  ].filter(Boolean);
+}
+
+/** Intersecting first is far cheaper than confirming candidates that a narrow filter rejects. */
+export function findOnShelves(db, search, months) {
+  const queries = queriesOn(
+    months.map(({shelf}) => shelf),
     search,
-    sql`select id, started_at from unnest(${queriesOn(shelves, search)}) as query, entries_matching(query)`,
   );
+  const sets = [
+    sql`select id, started_at from unnest(${queries}) as query, entries_matching(query)`,
+    ...passersOf(db, search).map(passers =>
+      passers
+        .where('startedAt', '>=', months.at(-1).from)
+        .where('startedAt', '<', months[0].before),
+    ),
+  ];
+  return confirm(db, search, sql.join(sets, sql` intersect `));
+}
 
 export const findAmong = (db, search, {ids, shelves}) =>
   confirm(
@@ -119,11 +144,12 @@ function bestPassage(terms) {
   return sql`(
     select json_build_object('source', source, 'text', text, 'atSec', at_sec, 'speaker', speaker)
     from (
-      select * from passages
-      where recording_id = recordings.id and ${score} > 0
-      order by ${score} desc, source = 'transcript' desc, at_sec
+      select *, ${score} as score from passages
+      where recording_id = recordings.id
+      order by score desc, source = 'transcript' desc, at_sec
       limit 1
     ) as best
+    where score > 0
   )`;
 }
 
