@@ -20,7 +20,7 @@ export function PlanScreen() {
 
   if (!account) {
     return (
-      <Page header={<TabHeader />}>
+      <Page tabIndex={0} header={<TabHeader />}>
         {error || isPaused ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (

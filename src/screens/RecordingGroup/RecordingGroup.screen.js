@@ -14,6 +14,7 @@ import {ArchiveSearch} from '../../components/feature/recordings/ArchiveSearch';
 import {EmptyArchive} from '../../components/feature/recordings/EmptyArchive';
 import {SelectionBar} from '../../components/feature/recordings/SelectionBar';
 import {useArchiveSearch} from '../../hooks/useArchiveSearch';
+import {useNarrow} from '../../hooks/useNarrow';
 import {useRecordingGroup} from '../../hooks/useRecordingGroup';
 import {useSelection} from '../../hooks/useSelection';
 import {useTagMenu} from '../../hooks/useTagMenu';
@@ -21,11 +22,12 @@ import {countOf} from '../../utils/archive/wording';
 import {styles} from './RecordingGroup.style';
 
 function About({name, count, avatar, numbers = []}) {
+  const variant = useNarrow() ? 'heading' : 'title';
   return (
     <View style={styles.about}>
       <Avatar brand size={56} {...avatar} />
       <View style={styles.words}>
-        <AppText heading variant="title" numberOfLines={3}>
+        <AppText heading variant={variant} numberOfLines={4}>
           {name}
         </AppText>
         {count !== undefined && (

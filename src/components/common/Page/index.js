@@ -9,8 +9,18 @@ import {styles} from './style';
 const BOTTOM_LEFT = {x: 0, y: 1};
 const TOP_RIGHT = {x: 1, y: 0};
 
-/** Without `scroll`, the children bring their own list and keep it to the column. */
-export function Page({header, footer, scroll = true, contentStyle, children}) {
+/**
+ * Without `scroll`, the children bring their own list and keep it to the column.
+ * A page that can be left with no control needs `tabIndex` to scroll by keyboard.
+ */
+export function Page({
+  header,
+  footer,
+  scroll = true,
+  tabIndex,
+  contentStyle,
+  children,
+}) {
   const insets = useSafeAreaInsets();
   const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
   const safeArea = {
@@ -34,6 +44,7 @@ export function Page({header, footer, scroll = true, contentStyle, children}) {
         <View style={styles.column}>{header}</View>
         {scroll ? (
           <ScrollView
+            tabIndex={tabIndex}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentStyle]}>
             {children}

@@ -14,9 +14,9 @@ import {styles} from './style';
 
 // Clears the tab bar, or a screen's main button.
 const LIFT = 88;
-const MINI_PLAYER_HEIGHT = 46;
 
 function ToastCard({message, failed, action, hide}) {
+  const playerOpen = useSelector(state => Boolean(selectPlayer(state).track));
   useAnnouncement(message);
   // An offer belongs to its screen, and must never lie over a ringing call's buttons.
   useEffect(
@@ -24,7 +24,7 @@ function ToastCard({message, failed, action, hide}) {
     [action, hide],
   );
   return (
-    <View style={styles.lane}>
+    <View style={[styles.lane, playerOpen && styles.abovePlayer]}>
       <Card
         role="alert"
         style={[
@@ -69,10 +69,7 @@ const CONFIG = {info: draw, error: draw};
 
 export function ToastHost() {
   const {bottom} = useSafeAreaInsets();
-  const lift = useSelector(state =>
-    selectPlayer(state).track ? LIFT + MINI_PLAYER_HEIGHT : LIFT,
-  );
   return (
-    <Toast config={CONFIG} position="bottom" bottomOffset={bottom + lift} />
+    <Toast config={CONFIG} position="bottom" bottomOffset={bottom + LIFT} />
   );
 }

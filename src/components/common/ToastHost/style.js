@@ -3,6 +3,7 @@ import {colors, column, sizes, space} from '../../../constants/theme';
 
 export const styles = StyleSheet.create({
   lane: {...column, paddingHorizontal: space.lg, pointerEvents: 'box-none'},
+  abovePlayer: {marginBottom: sizes.target},
   toast: {
     minHeight: sizes.field,
     flexDirection: 'row',

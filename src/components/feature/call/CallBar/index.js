@@ -12,31 +12,34 @@ export function CallBar({call, onPress}) {
   const name = useCallerName(call.remoteE164);
   const elapsedSec = useCallClock(call);
   const [alert] = alertsFor(call, elapsedSec);
+  const label = `Return to the call with ${name}`;
   useAnnouncement(alert?.title);
 
   return (
     <View style={[styles.bar, {paddingTop: top}]}>
-      <Touchable
-        aria-label={`Return to the call with ${name}`}
-        onPress={onPress}
-        style={styles.content}>
-        <Icon
-          name={alert?.icon ?? 'phone-in-talk'}
-          size={20}
-          tone={alert ? 'danger' : 'accent'}
-        />
-        <AppText
-          variant="small"
-          weight="semibold"
-          numberOfLines={alert ? 2 : 1}
-          style={styles.name}>
-          {alert?.title ?? name}
-        </AppText>
+      <View style={styles.content}>
+        <Touchable
+          aria-label={alert ? `${label}. ${alert.title}` : label}
+          onPress={onPress}
+          style={styles.button}>
+          <Icon
+            name={alert?.icon ?? 'phone-in-talk'}
+            size={20}
+            tone={alert ? 'danger' : 'accent'}
+          />
+          <AppText
+            variant="small"
+            weight="semibold"
+            numberOfLines={alert ? 2 : 1}
+            style={styles.name}>
+            {alert?.title ?? name}
+          </AppText>
+          <Icon name="chevron-right" size={20} tone="highlight" />
+        </Touchable>
         <AppText variant="small" tone="highlight" style={styles.status}>
           {statusOf(call, elapsedSec)}
         </AppText>
-        <Icon name="chevron-right" size={20} tone="highlight" />
-      </Touchable>
+      </View>{' '}
     </View>
   );
 }

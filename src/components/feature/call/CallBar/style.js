@@ -1,6 +1,8 @@
 import {StyleSheet} from 'react-native';
 import {colors, column, sizes, space} from '../../../../constants/theme';
 
+const inARow = {flexDirection: 'row', alignItems: 'center', gap: space.sm};
+
 export const styles = StyleSheet.create({
   bar: {
     backgroundColor: colors.warm,
@@ -9,12 +11,10 @@ export const styles = StyleSheet.create({
   },
   content: {
     ...column,
-    minHeight: sizes.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    ...inARow,
     paddingHorizontal: space.lg,
   },
-  name: {flex: 1},
+  button: {...inARow, flex: 1, minHeight: sizes.target},
+  name: {flexShrink: 1},
   status: {fontVariant: ['tabular-nums']},
 });
