@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {execFileSync, fork} from 'node:child_process';
+import {fork} from 'node:child_process';
 import {once} from 'node:events';
 import {join} from 'node:path';
 import {test} from 'node:test';
@@ -12,6 +12,7 @@ import {
 import {openSpool} from '../../../server/adapters/spool/index.js';
 import {createLog} from '../../../server/src/log.js';
 import {readSpool, secondsHeard, tone} from '../../support/audio.js';
+import {childOf} from '../../support/processes.js';
 import {scratchFolder} from '../../support/scratch.js';
 import {
   appOffer,
@@ -45,14 +46,6 @@ async function freePorts() {
   });
 }
 
-/** The media process that this test file started. */
-const enginePid = () =>
-  Number(
-    execFileSync('ps', ['-A', '-ww', '-o', 'pid,ppid,args'], {
-      encoding: 'utf8',
-    }).match(new RegExp(`^ *(\\d+) +${process.pid} .*saidso-media`, 'm'))[1],
-  );
-
 test('a killed media process fails its calls, keeps their audio, and is replaced', async t => {
   const media = await start(t);
   const bridge = await media.openBridge();
@@ -68,7 +61,7 @@ test('a killed media process fails its calls, keeps their audio, and is replaced
   }
 
   const playing = bridge.play('greeting', 'trunk');
-  process.kill(enginePid(), 'SIGKILL');
+  process.kill(childOf(process.pid, 'saidso-media'), 'SIGKILL');
   await once(bridge, 'failed');
   assert.equal(await playing, false);
   await bridge.close();

@@ -5,6 +5,8 @@ const {Tensor} = onnx;
 const MOST_TOKENS_PER_FRAME = 10;
 
 const indexOfLargest = values => values.indexOf(Math.max(...values));
+const probabilityOf = (index, scores) =>
+  1 / scores.reduce((sum, score) => sum + Math.exp(score - scores[index]), 0);
 
 /** Greedy decoding of a token-and-duration transducer: each step also says how many frames to skip. */
 export async function createDecoder(model) {
@@ -17,17 +19,20 @@ export async function createDecoder(model) {
     new Tensor(new Float32Array(rows * width), memoryShape),
   );
 
-  return async frames => {
+  return async (frames, blankPenalty) => {
     const tokens = [];
     let {prediction, nextMemory} = opening;
     for (let at = 0, repeats = 0; at < frames.dims[0];) {
       const frame = new Tensor(frames.data.slice(at * width, (at + 1) * width));
       const {data} = (await joiner.run({frame, prediction})).scores;
-      const token = indexOfLargest(data.subarray(0, blank + 1));
+      const tokenScores = data.subarray(0, blank + 1);
+      tokenScores[blank] -= blankPenalty;
+      const token = indexOfLargest(tokenScores);
       const duration = durations[indexOfLargest(data.subarray(blank + 1))];
       if (token !== blank) {
         tokens.push({
           piece: pieces[token],
+          probability: probabilityOf(token, tokenScores),
           startSec: at * FRAME_SEC,
           endSec: (at + Math.max(1, duration)) * FRAME_SEC,
         });

@@ -26,11 +26,15 @@ function emphasis(hz) {
   return 1 + PRE_EMPHASIS ** 2 - 2 * PRE_EMPHASIS * cosine;
 }
 
+// With nothing above 4 kHz the model skips sentences and slips into English,
+// so that band is filled with the mirror image of the one below.
+const folded = bin => Math.min(bin, TRANSFORM - bin);
+
 function melFilter(band) {
   const [low, middle, high] = [band, band + 1, band + 2].map(edgeHz);
   const height = (2 / (high - low)) * (MODEL_RATE / SAMPLE_RATE) ** 2;
   const firstBin = Math.ceil(low / BIN_HZ);
-  const lastBin = Math.floor(Math.min(high, SAMPLE_RATE / 2) / BIN_HZ);
+  const lastBin = Math.floor(high / BIN_HZ);
   const weights = Float64Array.from(
     {length: lastBin - firstBin + 1},
     (_, at) => {
@@ -42,7 +46,10 @@ function melFilter(band) {
       return slope * height * emphasis(hz);
     },
   );
-  return {firstBin, weights};
+  return {
+    weights,
+    bins: Uint8Array.from(weights, (_, at) => folded(firstBin + at)),
+  };
 }
 
 const FILTERS = Array.from({length: MEL_BANDS}, (_, band) => melFilter(band));
@@ -69,10 +76,10 @@ export function melFeatures(samples) {
   const features = new Float32Array(steps * MEL_BANDS);
   for (let step = 0; step < steps; step++) {
     const power = spectrumAt(samples, step * HOP - WINDOW / 2);
-    FILTERS.forEach(({firstBin, weights}, band) => {
+    FILTERS.forEach(({bins, weights}, band) => {
       let energy = LOG_GUARD;
       for (let at = 0; at < weights.length; at++) {
-        energy += weights[at] * power[firstBin + at];
+        energy += weights[at] * power[bins[at]];
       }
       features[step * MEL_BANDS + band] = Math.log(energy);
     });

@@ -3,7 +3,7 @@ import onnx from 'onnxruntime-node';
 import {readManifest} from '../model/manifest.js';
 import {createDecoder} from './decoder.js';
 import {melFeatures} from './features.js';
-import {wordsOf} from './words.js';
+import {readFrames} from './reading.js';
 
 /** Loads a converted model, and returns a function from 8 kHz samples to words. */
 export async function loadParakeet(folder, threads) {
@@ -23,6 +23,6 @@ export async function loadParakeet(folder, threads) {
   return async samples => {
     const features = new onnx.Tensor(melFeatures(samples));
     const {frames} = await encoder.run({features});
-    return wordsOf(await decode(frames));
+    return readFrames(frames, decode);
   };
 }
