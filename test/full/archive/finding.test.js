@@ -171,10 +171,7 @@ test('a new row appears by itself as Processing and turns ready', async () => {
   await seedCall(server, account.user.id, {segments: [said('Fresh words.')]});
   await row(page, 'Processing').waitFor();
   release();
-  assert.doesNotMatch(
-    await row(page, 'Fresh words.').innerText(),
-    /Processing/,
-  );
+  await row(page, 'Fresh words.').filter({hasNotText: 'Processing'}).waitFor();
 });
 
 test('many recordings are tagged, exported as a ZIP and deleted together', async () => {
