@@ -9,7 +9,9 @@ import {openPostgres} from './postgres.js';
  * migration named `upTo`.
  */
 export async function openDatabase({url, folder, upTo, log}) {
-  const engine = url ? openPostgres({url, log}) : await openEmbedded({folder});
+  const engine = url
+    ? openPostgres({url, log})
+    : await openEmbedded({folder, log});
   const db = new Kysely({
     dialect: new PostgresDialect({pool: engine.pool}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],

@@ -5,6 +5,7 @@ import {join} from 'node:path';
 import {test} from 'node:test';
 import {sql} from 'kysely';
 import {openFolder} from '../../../server/src/db/durableFolder.js';
+import {CHECKPOINT_EVERY_MS} from '../../../server/src/db/embedded.js';
 import {openDatabase} from '../../../server/src/db/index.js';
 import {seedDataFolder} from '../../support/database.js';
 import {testLog as log} from '../../support/log.js';
@@ -39,6 +40,20 @@ test('a query leaves the event loop free, and a second opener is turned away', a
     openDatabase({folder, log}),
     /Another Saidso process is using/,
   );
+});
+
+test('the write-ahead log is let go while the database runs', async t => {
+  t.mock.timers.enable({apis: ['setInterval']});
+  const {pool, close} = await openDatabase({folder, log});
+  t.after(close);
+  const {rows} = await pool.query(
+    'select pg_walfile_name(pg_current_wal_lsn()) as name, pg_switch_wal()',
+  );
+  const filled = join(folder, 'pg_wal', rows[0].name);
+  assert.ok(fs.existsSync(filled));
+  t.mock.timers.tick(CHECKPOINT_EVERY_MS);
+  await pool.query('select 1');
+  assert.equal(fs.existsSync(filled), false);
 });
 
 test('a folder of another PostgreSQL major is refused with the way out', async () => {
