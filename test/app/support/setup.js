@@ -14,6 +14,9 @@ jest.mock(
 // The limit only ends a failing test.
 configure({asyncUtilTimeout: 30000});
 
+// React takes a stack trace for every element, and Jest asks for 100 frames of each.
+Error.stackTraceLimit = 10;
+
 // react-native-webrtc logs each of its steps.
 jest.spyOn(console, 'log').mockImplementation(() => {});
 
