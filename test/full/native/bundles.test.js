@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {readFileSync} from 'node:fs';
 import {join, relative} from 'node:path';
-import {before, describe, test} from 'node:test';
+import {describe, test} from 'node:test';
 import {inProject, readText} from '../../native/project.js';
 import {scratchFolder} from '../../support/scratch.js';
 import {findLacking} from './hermes.js';
@@ -29,22 +29,21 @@ const isHarmless = ({source, name}) =>
       `${source}/`.includes(`/node_modules/${library}/`) && names.test(name),
   );
 
-for (const platform of ['ios', 'android']) {
+async function build(platform) {
+  const bundle = join(scratchFolder(), 'main.js');
+  await reactNative(
+    ...['bundle', '--entry-file', 'index.js', '--platform', platform],
+    ...['--dev', 'false', '--minify', 'false', '--max-workers', '1'],
+    ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
+  );
+  return {platform, bundle, map: JSON.parse(readText(`${bundle}.map`))};
+}
+
+// Metro shares no work between platforms, so they are built side by side.
+const builds = await Promise.all(['ios', 'android'].map(build));
+
+for (const {platform, bundle, map} of builds) {
   describe(`the ${platform} release bundle`, () => {
-    const bundle = join(scratchFolder(), 'main.js');
-    let map;
-
-    before(async () => {
-      await reactNative(
-        ...'bundle --entry-file index.js --dev false --minify false --max-workers 1'.split(
-          ' ',
-        ),
-        ...['--platform', platform, '--bundle-output', bundle],
-        ...['--sourcemap-output', `${bundle}.map`],
-      );
-      map = JSON.parse(readText(`${bundle}.map`));
-    });
-
     test('compiles to Hermes bytecode', async () => {
       await hermesc(
         '-O',
