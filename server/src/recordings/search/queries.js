@@ -114,7 +114,7 @@ export function findOnShelves(db, search, months) {
     search,
   );
   const sets = [
-    sql`select id, started_at from unnest(${queries}) as query, entries_matching(query)`,
+    sql`select id, started_at from entries_matching(${queries})`,
     ...passersOf(db, search).map(passers =>
       passers
         .where('startedAt', '>=', months.at(-1).from)
@@ -153,8 +153,9 @@ function bestPassage(terms) {
   )`;
 }
 
+/** In no order, since the planner would walk the account's whole index to get one. */
 export const findResults = (db, {userId, terms}, ids) =>
-  newestFirst(listedOf(db, userId))
+  listedOf(db, userId)
     .select(ROW_COLUMNS)
     .$if(terms.length > 0, query => query.select(bestPassage(terms).as('best')))
     .where('id', '=', anyOf(ids))

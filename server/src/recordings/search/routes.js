@@ -12,6 +12,8 @@ import {
 
 // When filters leave no more than this, testing each beats reading the index.
 const FEW = 400;
+// Older shelves may be full of a word that the newest lack.
+const MOST_GROWTH = 3;
 
 const byNewest = (a, b) => b.startedAt - a.startedAt || (a.id < b.id ? 1 : -1);
 
@@ -20,13 +22,13 @@ export function searchRoutes({db}) {
     const span = await findSpan(db, search);
     const shelves = span.newest ? shelvesBetween(search.userId, span) : [];
     const found = [];
-    for (
-      let count = 1;
-      shelves.length > 0 && found.length < search.limit;
-      count *= 2
-    ) {
-      const rest = {...search, limit: search.limit - found.length};
-      found.push(...(await findOnShelves(db, rest, shelves.splice(0, count))));
+    for (let read = 0; read < shelves.length && found.length < search.limit;) {
+      const limit = search.limit - found.length;
+      // As many as should fill the page, going by the shelves so far.
+      const growth = Math.min(limit / found.length, MOST_GROWTH);
+      const next = shelves.slice(read, read + 1 + Math.floor(read * growth));
+      found.push(...(await findOnShelves(db, {...search, limit}, next)));
+      read += next.length;
     }
     return found;
   }
@@ -75,7 +77,7 @@ export function searchRoutes({db}) {
       rows.map(({id}) => id),
     );
     return {
-      recordings: results.map(({best, ...row}) => ({
+      recordings: results.sort(byNewest).map(({best, ...row}) => ({
         ...asRecording(row),
         hit: best ? {...best, ...markPassage(search.terms, best.text)} : null,
       })),
