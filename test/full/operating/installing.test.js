@@ -43,6 +43,7 @@ for (const [name, source] of Object.entries(SOURCES)) {
       '--prefix',
       folder,
       '--prefer-offline',
+      '--no-audit',
       await source(),
     );
     for (const unshipped of ['saidso/dev', 'saidso/test', 'react-native']) {
