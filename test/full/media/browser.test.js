@@ -4,7 +4,7 @@ import {join} from 'node:path';
 import {test} from 'node:test';
 
 // The checks add and remove addresses, so they get a network namespace of their own.
-test('an ordinary Chromium makes calls through a server on 127.0.0.1', () => {
+test('an ordinary Chromium makes calls through a server on loopback', () => {
   const {NODE_TEST_CONTEXT, ...env} = process.env;
   const checks = join(import.meta.dirname, 'browserChecks.js');
   const {status, stdout, stderr, error} = spawnSync(

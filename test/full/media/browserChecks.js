@@ -1,28 +1,17 @@
 // Run by browser.test.js, inside an empty network namespace.
 import assert from 'node:assert/strict';
-import {execFileSync} from 'node:child_process';
-import {networkInterfaces} from 'node:os';
 import {after, describe, test} from 'node:test';
 import {MONOLOGUES} from '../../../dev/samples/index.js';
 import {SAMPLE_RATE} from '../../../server/src/ports/spool.js';
 import {secondsOfOtherSound, tone} from '../../support/audio.js';
 import {eventually} from '../../support/eventually.js';
-import {startStack} from '../../support/stack.js';
-import {buildCallPage, launchPlainChromium, openCallPage} from './callPage.js';
+import {launchPlainChromium, openCallPage} from './callPage.js';
+import {startOnLan} from './lan.js';
 
 const THEM = '+14165550123';
 const PITCH = 700;
-const ip = command => execFileSync('ip', command.split(' '));
 
-assert.deepEqual(networkInterfaces(), {});
-ip('link set lo up');
-// Like a laptop's Wi-Fi, but leading nowhere.
-ip('link add lan0 type veth peer name lan1');
-ip('address add 192.0.2.2/32 dev lan0');
-ip('link set lan0 up');
-ip('link set lan1 up');
-
-const stack = await startStack({webFolder: await buildCallPage()});
+const {stack, changeAddress} = await startOnLan();
 const browser = await launchPlainChromium(MONOLOGUES[0].file);
 
 /** Waits for new speech at the far end, past the announcement. */
@@ -51,8 +40,7 @@ describe('the browser’s call service', () => {
     await Promise.all([hears(PITCH), hearsMicrophone(call)]);
     assert.equal(await page.evaluate(() => window.isSoundingTone()), false);
 
-    ip('address add 192.0.2.3/32 dev lan0');
-    ip('address delete 192.0.2.2/32 dev lan0');
+    changeAddress();
     await page.waitForFunction(() => window.hasReconnected);
     await Promise.all([hears(PITCH), hearsMicrophone(call)]);
 

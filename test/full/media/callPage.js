@@ -44,7 +44,7 @@ export const launchPlainChromium = microphone =>
   chromium.launch({
     executablePath: chromiumPath(),
     args: [
-      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.*',
       '--use-fake-device-for-media-stream',
       `--use-file-for-fake-audio-capture=${microphone}`,
     ],
