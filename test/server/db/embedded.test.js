@@ -7,7 +7,9 @@ import {sql} from 'kysely';
 import {openFolder} from '../../../server/src/db/durableFolder.js';
 import {CHECKPOINT_EVERY_MS} from '../../../server/src/db/embedded.js';
 import {openDatabase} from '../../../server/src/db/index.js';
+import {vacuumChangedTables} from '../../../server/src/db/vacuum.js';
 import {seedDataFolder} from '../../support/database.js';
+import {eventually} from '../../support/eventually.js';
 import {testLog as log} from '../../support/log.js';
 import {scratchFolder} from '../../support/scratch.js';
 
@@ -54,6 +56,24 @@ test('the write-ahead log is let go while the database runs', async t => {
   t.mock.timers.tick(CHECKPOINT_EVERY_MS);
   await pool.query('select 1');
   assert.equal(fs.existsSync(filled), false);
+});
+
+test('only a table that has changed much is vacuumed, and only once', async t => {
+  const {db, pool, close} = await openDatabase({folder, log});
+  t.after(close);
+  async function vacuum() {
+    await vacuumChangedTables(db);
+    const {rows} = await pool.query(
+      'select relname, vacuum_count from pg_stat_user_tables where vacuum_count > 0',
+    );
+    return rows;
+  }
+  await pool.query('insert into spent_trials select generate_series(1, 100)');
+  // The engine publishes its counts at most once a second.
+  await eventually(async () => (await vacuum()).length > 0);
+  assert.deepEqual(await vacuum(), [
+    {relname: 'spent_trials', vacuum_count: 1},
+  ]);
 });
 
 test('a folder of another PostgreSQL major is refused with the way out', async () => {
