@@ -1,6 +1,7 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  usePrefetchInfiniteQuery,
   useQueryClient,
 } from '@tanstack/react-query';
 import {useEffect, useMemo, useState} from 'react';
@@ -46,8 +47,11 @@ export function useRecordings(search, {keepPrevious = false} = {}) {
   const queryClient = useQueryClient();
   const online = useOnline();
   const edits = useSelector(selectTagEdits);
+  const options = search ? searchQuery(search) : recentQuery;
+  // The server works while the screen is drawn, instead of after it.
+  usePrefetchInfiniteQuery(options);
   const query = useInfiniteQuery({
-    ...(search ? searchQuery(search) : recentQuery),
+    ...options,
     placeholderData: search && keepPrevious ? keepPreviousData : undefined,
   });
   const cached = useCachedRecordings(!online);

@@ -158,6 +158,10 @@ test('search, groups and scrolling reach past the first page', async () => {
   await button(page, 'Clear search').click();
   await tab(page, 'By caller').click();
   await scrollTo(/5658 11111 recording/);
+  await tab(page, 'By tag').click();
+  const {tags} = await account.api.ok('GET /tags');
+  const used = tags.filter(({count}) => count > 0).map(({name}) => name);
+  await scrollTo(new RegExp(`${used.sort().at(-1)}\\d+ recording`));
   await tab(page, 'Recent').click();
   await scrollTo('The very first call.');
 });
