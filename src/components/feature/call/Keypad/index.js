@@ -11,7 +11,7 @@ function Key({symbol, letters, height, onKey, onHold}) {
   const figure = {fontSize: height * 0.2 + 15, lineHeight: height * 0.25 + 15};
   return (
     <Touchable
-      aria-label={SPOKEN[symbol] ?? symbol}
+      aria-label={SPOKEN[symbol] ?? `${symbol} ${letters}`.trim()}
       accessibilityHint={onHold && 'Hold for plus'}
       onPress={() => onKey(symbol)}
       onLongPress={onHold}
