@@ -3,6 +3,8 @@ import {anyOf, listedOf} from './queries.js';
 
 // The embedded database serves nobody else during a transaction.
 const DELETIONS_AT_ONCE = 100;
+// Fewer, since these go on for minutes and every other query waits for one.
+const ERASURES_AT_ONCE = 20;
 
 const EMPTIED = {
   state: 'deleted',
@@ -75,7 +77,7 @@ export function createDeletion({db, files, sweeper, apps}) {
       .select('id')
       .where('userId', '=', userId)
       .orderBy('startedAt', 'desc')
-      .limit(DELETIONS_AT_ONCE)
+      .limit(ERASURES_AT_ONCE)
       .execute();
     const callIds = anyOf(calls.map(({id}) => id));
     const rows = await trx
@@ -85,7 +87,7 @@ export function createDeletion({db, files, sweeper, apps}) {
       .execute();
     await files.discard(trx, keysOf(rows));
     await trx.deleteFrom('calls').where('id', '=', callIds).execute();
-    return calls.length === DELETIONS_AT_ONCE;
+    return calls.length === ERASURES_AT_ONCE;
   }
 
   /** Removes a deleted account's newest calls, and resolves with whether it may have more. */
