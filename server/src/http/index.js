@@ -96,7 +96,8 @@ export async function createHttp({
   // As a hook of the whole server, it also counts requests that have no valid token.
   app.addHook('onRequest', app.rateLimit());
   await app.register(websocket, {
-    options: {maxPayload: MAX_SOCKET_MESSAGE_BYTES},
+    // A phone that has left its network never answers a close.
+    options: {maxPayload: MAX_SOCKET_MESSAGE_BYTES, closeTimeout: 2000},
   });
   await serveOpenApi(app);
 
