@@ -47,7 +47,7 @@ test('tones, a pause, a bookmark and a note made during a call all arrive', asyn
   await answer(page);
 
   await button(page, 'Keypad').click();
-  await button(page, '4').click();
+  await button(page, '4 GHI').click();
   await page.keyboard.type('2#');
   await eventually(() => call.digits === '42#');
   await button(page, 'Hide keypad').click();
