@@ -66,7 +66,7 @@ test('contacts are found by name or digits, outlive a reload and a bad file, and
   await page.getByText(/^This is not a vCard file/).waitFor();
 
   await page.goto(`${server.url}/app/dialer`);
-  for (const key of '0123') {
+  for (const key of ['0 +', '1', '2 ABC', '3 DEF']) {
     await button(page, key).click();
   }
   await contact.waitFor();
