@@ -1,4 +1,5 @@
 import {getPriority, setPriority} from 'node:os';
+import {setImmediate as nextTurn} from 'node:timers/promises';
 import {parentPort} from 'node:worker_threads';
 import {createMp3File} from './file.js';
 
@@ -23,6 +24,8 @@ const STEPS = {
 };
 
 parentPort.on('message', async ({requestId, step, ...request}) => {
+  // Node would take up to 1,000 messages in a row, while another file waits to open or finish.
+  await nextTurn();
   try {
     parentPort.postMessage({requestId, result: await STEPS[step](request)});
   } catch ({message, code}) {

@@ -158,3 +158,22 @@ test('a failed, aborted or killed encoding rejects, and the next one works', asy
   await assert.rejects(encode(killedMidway()), /stopped/);
   assert.equal(decode(await encode(blocksOf(CALL)), 0).length, 32000);
 });
+
+test('a short call is not kept waiting by long ones that are catching up', async () => {
+  const quiet = silence(2);
+  const block = {them: tone(440, 2), me: quiet, prompts: quiet};
+  let longBlocks = 0;
+  let isShortDone = false;
+  function* longCall() {
+    while (!isShortDone) {
+      longBlocks += 1;
+      yield block;
+    }
+  }
+
+  const longCalls = Array.from({length: 4}, () => encode(longCall()));
+  await encode([block]);
+  isShortDone = true;
+  await Promise.all(longCalls);
+  assert.ok(longBlocks < 1000, `It waited for ${longBlocks} blocks.`);
+});
