@@ -115,6 +115,8 @@ async function archive({stack, open, visit}) {
   await caller.click();
   await stop('caller', button(page, /^Play /));
   await press('Back');
+  // The screen that is closing has a search box too.
+  await tab(page, 'By caller').waitFor();
   await page.getByRole('searchbox').fill('delivery');
   await stop('search', row(page, VOICEMAIL));
   await press('Clear search');
