@@ -2,6 +2,7 @@ import {setImmediate as nextTurn} from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 
 const RETRYING = {retryLimit: 100000, retryDelay: 15};
+const DEADLOCK = '40P01';
 
 // pg-boss sends whole "begin; …; commit" scripts, which a failure leaves open.
 async function executeSql(pool, text, values) {
@@ -10,10 +11,14 @@ async function executeSql(pool, text, values) {
     return await client.query(text, values ?? []);
   } catch (error) {
     await client.query('rollback');
-    throw error;
+    if (error.code !== DEADLOCK) {
+      throw error;
+    }
   } finally {
     client.release();
   }
+  // Nodes that start together can deadlock while they create their queues.
+  return executeSql(pool, text, values);
 }
 
 /** Work that must survive a restart, shared among all nodes and workers. */
