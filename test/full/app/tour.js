@@ -118,7 +118,7 @@ async function archive({stack, open, visit}) {
   // The screen that is closing has a search box too.
   await tab(page, 'By caller').waitFor();
   await page.getByRole('searchbox').fill('delivery');
-  await stop('search', row(page, VOICEMAIL));
+  await stop('search', row(page, '…call me back about the delivery.'));
   await press('Clear search');
   await tab(page, 'Tags').click();
   await stop('tags', button(page, `Options for ${LONG_TAG}`));
